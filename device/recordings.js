@@ -1,0 +1,88 @@
+import { MAX_RECORDING_SECONDS } from "@leeward/rules/limits";
+import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from "expo-audio";
+import { Paths } from "expo-file-system";
+import {
+  CameraType,
+  getCameraPermissionsAsync,
+  launchCameraAsync,
+  requestCameraPermissionsAsync,
+  UIImagePickerControllerQualityType,
+} from "expo-image-picker";
+
+import { checkDuration, RecordingFault } from "../services/recordingFaults";
+import { adoptFile, clearScratch, keepOnly, locate, remove } from "./recordingFiles";
+import { captureVoice } from "./voiceCapture";
+
+// Room for a full minute. The picker holds two copies of a film while it hands it over.
+const AUDIO_BYTES = 5_000_000;
+const VIDEO_BYTES = 250_000_000;
+
+function toPermission({ canAskAgain, granted }) {
+  if (granted) return "granted";
+  return canAskAgain ? "undetermined" : "blocked";
+}
+
+async function captureVideo() {
+  const { assets, canceled } = await launchCameraAsync({
+    cameraType: CameraType.front,
+    mediaTypes: ["videos"],
+    videoMaxDuration: MAX_RECORDING_SECONDS,
+    videoQuality: UIImagePickerControllerQualityType.VGA640x480,
+  });
+  return canceled ? null : { durationMs: assets[0].duration, uri: assets[0].uri };
+}
+
+async function record(accountId, bytesNeeded, capture) {
+  if (Paths.availableDiskSpace < bytesNeeded) throw new RecordingFault("noSpace");
+  try {
+    const captured = await capture();
+    if (!captured) return null;
+    // Some Android camera apps ignore the limit that they are given.
+    const durationSec = checkDuration(captured.durationMs);
+    const fileName = await adoptFile(accountId, captured.uri);
+    return { durationSec, fileName, interrupted: captured.interrupted ?? false };
+  } catch (cause) {
+    if (cause instanceof RecordingFault) throw cause;
+    const isFull = Paths.availableDiskSpace < bytesNeeded;
+    throw new RecordingFault(isFull ? "noSpace" : "broken", { cause });
+  } finally {
+    clearScratch();
+  }
+}
+
+/**
+ * The Recordings service. A sensor is "camera" or "microphone". A take is
+ * `{fileName, durationSec, interrupted}`, already in the account's private folder and known by
+ * name alone, as iOS moves that folder on each update. Every call is async.
+ *
+ *   getPermission(sensor), requestPermission(sensor)  "granted", "undetermined" or "blocked"
+ *   recordAudio(accountId, {onProgress, signal})      a take, once `signal` aborts, the limit is
+ *                                                     reached or something interrupts; meanwhile
+ *                                                     `onProgress({durationMs, level: 0 to 1})`
+ *   recordVideo(accountId)                            a take from the camera, or null on cancel
+ *   locate(accountId, fileName)                       a URI to play; rejects if the file is gone
+ *   remove(accountId, fileName)                       deletes that file, if it is there
+ *   keepOnly(accountId, fileNames)                    deletes all else, temporary copies too
+ *
+ * Recording rejects with a RecordingFault, and then leaves no file.
+ */
+export const recordings = {
+  async getPermission(sensor) {
+    const read = sensor === "camera" ? getCameraPermissionsAsync : getRecordingPermissionsAsync;
+    return toPermission(await read());
+  },
+  keepOnly,
+  locate,
+  recordAudio(accountId, controls) {
+    return record(accountId, AUDIO_BYTES, () => captureVoice(controls));
+  },
+  recordVideo(accountId) {
+    return record(accountId, VIDEO_BYTES, captureVideo);
+  },
+  remove,
+  async requestPermission(sensor) {
+    const ask =
+      sensor === "camera" ? requestCameraPermissionsAsync : requestRecordingPermissionsAsync;
+    return toPermission(await ask());
+  },
+};
