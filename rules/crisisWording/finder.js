@@ -1,0 +1,107 @@
+import { isDenied } from "./context.js";
+import { parsePhrase } from "./notation.js";
+import { FULL_STOP, PAUSE } from "./wordIndex.js";
+
+// Every reach is a fixed number of words, which keeps the time linear in the text.
+const REACH = { fillers: 3, longGap: 10, shortGap: 4, together: 30 };
+const NOWHERE = new Map();
+
+/**
+ * Returns `find(phrase)`, which maps each position where the phrase starts to the positions just
+ * past its possible ends. Words at `hidden` positions match nothing.
+ */
+export function createFinder(index, classes, hidden = new Set()) {
+  const found = new Map();
+
+  function find(source) {
+    if (!found.has(source)) found.set(source, search(parsePhrase(source)));
+    return found.get(source);
+  }
+
+  function search(phrase) {
+    if (phrase.kind === "class") return find(classes[phrase.name]);
+    if (phrase.kind === "sequence") return findSequence(phrase.steps);
+    return phrase.kind === "together" ? findTogether(phrase.parts) : findAny(phrase);
+  }
+
+  function findAny({ keys, parts }) {
+    let matches = NOWHERE;
+    for (const key of keys) {
+      if (!index.has(key)) continue;
+      for (const start of index.get(key)) {
+        if (!hidden.has(start) || key.startsWith(PAUSE)) matches = add(matches, start, [start + 1]);
+      }
+    }
+    for (const part of parts) {
+      find(part).forEach((ends, start) => (matches = add(matches, start, ends)));
+    }
+    return matches;
+  }
+
+  function findSequence(steps) {
+    if (steps.some(({ role, source }) => role === "required" && find(source).size === 0)) {
+      return NOWHERE;
+    }
+    const [first, ...rest] = steps;
+    let matches = NOWHERE;
+    find(first.source).forEach((ends, start) => {
+      matches = add(matches, start, rest.reduce(advance, ends));
+    });
+    return matches;
+  }
+
+  function advance(positions, step) {
+    return positions.reduce((reached, position) => unite(reached, take(step, position)), []);
+  }
+
+  function take({ role, source }, position) {
+    if (role === "longGap") return walk(position, REACH.longGap, (at) => !find(FULL_STOP).has(at));
+    if (role === "shortGap") {
+      const stops = find(`${PAUSE}|@negation|@contrast`);
+      return walk(position, REACH.shortGap, (at) => !stops.has(at));
+    }
+    const starts = walk(position, REACH.fillers, (at) => find("@filler").has(at));
+    const ends = starts.reduce((all, start) => unite(all, find(source).get(start) ?? []), []);
+    if (role === "absent") return ends.length === 0 ? [position] : [];
+    return role === "optional" ? [position, ...ends] : ends;
+  }
+
+  function findTogether(parts) {
+    if (parts.some((part) => find(part).size === 0)) return NOWHERE;
+    const [first, ...others] = parts;
+    let matches = NOWHERE;
+    find(first).forEach((ends, start) => {
+      if (others.every((other) => isAffirmedNear(other, start)))
+        matches = add(matches, start, ends);
+    });
+    return matches;
+  }
+
+  function isAffirmedNear(source, position) {
+    const matches = find(source);
+    for (let at = position - REACH.together; at <= position + REACH.together; at += 1) {
+      if (at !== position && matches.has(at) && !isDenied(find, at)) return true;
+    }
+    return false;
+  }
+
+  return find;
+}
+
+function walk(from, reach, canPass) {
+  const positions = [from];
+  for (let at = from; at < from + reach && canPass(at); at += 1) positions.push(at + 1);
+  return positions;
+}
+
+// Most phrases match nowhere, so a map is made only for the first match.
+function add(matches, start, ends) {
+  if (ends.length === 0) return matches;
+  const own = matches === NOWHERE ? new Map() : matches;
+  return own.set(start, unite(own.get(start) ?? [], ends));
+}
+
+function unite(positions, more) {
+  if (positions.length === 0) return more;
+  return positions.concat(more.filter((position) => !positions.includes(position)));
+}

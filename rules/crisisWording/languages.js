@@ -1,0 +1,3 @@
+import { english } from "./en/index.js";
+
+export const LANGUAGES = [english];
