@@ -5,7 +5,6 @@ const {
   withAppDelegate,
   withDangerousMod,
   withEntitlementsPlist,
-  withPlugins,
 } = require("expo/config-plugins");
 
 // The pod defines no module, so Swift reaches it through the bridging header.
@@ -62,7 +61,7 @@ const INSERTIONS = [
 
 /** The iOS set-up that react-native-notifications asks for and has no config plugin to do. */
 module.exports = function withNotificationHooks(config) {
-  return withPlugins(config, [withDelegateHooks, withHeaderImports, withPushEntitlement]);
+  return withPushEntitlement(withHeaderImports(withDelegateHooks(config)));
 };
 
 function withDelegateHooks(config) {
