@@ -7,8 +7,8 @@ export const WORDS = {
     extremely, definitely, constantly, currently, both, all, legit, basically, absolutely, slightly`,
   negation: `not, no, never, dont, doesnt, didnt, isnt, arent, wasnt, hasnt, havent, wouldnt`,
   denial: `
-    @negation, wont, without, zero, nor, less, fewer, nothing_like, not_like|saying_im|i
-    dont_think_im|its|i, no .. or, not_that_i|im`,
+    @negation, wont, without, zero, nor, less, fewer, nothing_like, not like|saying im|i
+    dont think im|its|i, no .. or, not that i|im`,
   carrier: `
     a, an, any, more, have, had, having, get, got, getting, feel, feeling, felt, been, be, going
     gonna, to, want, wanna, wanted, thinking, thought, thoughts, about, of, plan, plans, planning
@@ -17,15 +17,15 @@ export const WORDS = {
     is|are|has|have|had gone|stopped|disappeared|cleared|eased|vanished !to|up|down|into|numb|me
     went_away, disappeared, gone $, free`,
   contrast: `but, though, although, however`,
-  present: `now, today, tonight, this_morning|evening|afternoon|week, lately, suddenly, last_night`,
+  present: `now, today, tonight, this morning|evening|afternoon|week, lately, suddenly, last_night`,
   ongoing: `
     right_now, rn, is|are|its|theyre|came|come|coming back, started|starting|happening .. again
     wont stop|go, getting worse, im|hes|shes|is having, ambulance, tonight, want_to again
     for #|an|ten|twenty|half min*|hour*|an, doing|do|did|about it again`,
 
   end: `
-    $, and, but, i, im, ive, its, tonight, today, tomorrow, now, soon, anymore, any_more|longer, tbh
-    rn, because, cos, cause, if, lol, anyway, at_all, for_good, forever, this_week|weekend|time, or
+    $, and, but, i, im, ive, its, tonight, today, tomorrow, now, soon, anymore, any more|longer, tbh
+    rn, because, cos, cause, if, lol, anyway, at_all, for_good, forever, this week|weekend|time, or
     lately, honestly, already, sometimes, since, ngl, fr, either, please, most_days`,
   want: `
     want|wants|wanted|wanting|need|ready|deserve|deserves|like|love|prefer|longing|wish to, wanna
@@ -70,21 +70,21 @@ export const WORDS = {
   dependant: `
     baby, babys, toddler, toddlers, infant, child, childs, kid, kids, kiddo, son, sons, daughter
     daughters, grandson, granddaughter, grandchild, grandkid, niece, nephew, boy, girl, twins
-    little_one|brother|sister, year|yr|month|months|mo_old|olds, #_yo, 1yo, 2yo, 3yo, 4yo, 5yo
+    little one|brother|sister, year|yr|month|months|mo old|olds, #_yo, 1yo, 2yo, 3yo, 4yo, 5yo
     dog, dogs, puppy, pup, cat, kitten, pet, lab, labrador, beagle, terrier, spaniel, rabbit`,
   swallowed: `
     swallow*, ate, eaten, eating, drank, drunk, chewed, chewing, licked, licking, sucked, sucking
-    ingest*, sipped, sip, swig, gulp*, bit, bitten, got|gotten|been_into, got_hold, mouthful, downed
+    ingest*, sipped, sip, swig, gulp*, bit, bitten, got|gotten|been into, got_hold, mouthful, downed
     in|into his|her|their|its mouth, munched, nibbled, chugged`,
   liquid: `
-    eliquid, ejuice, e|vape|nic|nicotine|vaping|refill|cig_liquid|juice|fluid|oil, liquid_nicotine
-    nic|nicotine_salt|salts|shot|shots|base|concentrate, refill, refills, my|the_liquid`,
+    eliquid, ejuice, e|vape|nic|nicotine|vaping|refill|cig liquid|juice|fluid|oil, liquid_nicotine
+    nic|nicotine salt|salts|shot|shots|base|concentrate, refill, refills, my|the|some|of liquid`,
   nicotine: `
     @liquid, nicotine, nic, nicorette, cigarette*, cig, cigs, ciggie*, butt, butts, tobacco, snus
     zyn, zyns, velo, pouch, pouches, patch, patches, lozenge*, pod, pods, cartridge*, vape, vapes
-    my|of_gum, gums, ashtray, heets, heet, terea, iqos, fag, fags, juul, disposable, rollie*`,
+    my|of gum, gums, ashtray, heets, heet, terea, iqos, fag, fags, juul, disposable, rollie*`,
   hookah: `hookah*, shisha*, sheesha, nargile*, narghile, waterpipe, water_pipe, coals, charcoal`,
-  vomiting: `vomit*, throwing|threw|thrown|throw|throws_up, puk*, being|been_sick, retching`,
+  vomiting: `vomit*, throwing|threw|thrown|throw|throws up, puk*, being|been sick, retching`,
   poisoned: `
     @vomiting, dizzy, dizziness, confused, confusion, disorient*, nause*, drowsy, lightheaded, woozy
     light_headed, drooling, pale, clammy, cold_sweat*, spinning, palpitations, blurry, blurred
