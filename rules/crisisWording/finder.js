@@ -21,14 +21,20 @@ export function createFinder(index, classes, hidden = new Set()) {
   function search(phrase) {
     if (phrase.kind === "class") return find(classes[phrase.name]);
     if (phrase.kind === "sequence") return findSequence(phrase.steps);
+    if (phrase.kind === "infix") return findInfix(phrase.letters);
     return phrase.kind === "together" ? findTogether(phrase.parts) : findAny(phrase);
+  }
+
+  function findInfix(letters) {
+    const keys = index.words.filter((word) => word.includes(letters));
+    return findAny({ keys, parts: [] });
   }
 
   function findAny({ keys, parts }) {
     let matches = NOWHERE;
     for (const key of keys) {
-      if (!index.has(key)) continue;
-      for (const start of index.get(key)) {
+      if (!index.keys.has(key)) continue;
+      for (const start of index.keys.get(key)) {
         if (!hidden.has(start) || key.startsWith(PAUSE)) matches = add(matches, start, [start + 1]);
       }
     }

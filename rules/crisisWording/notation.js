@@ -10,6 +10,8 @@ const OPERATORS = [
   { kind: "sequence", separator: "_" },
 ];
 
+const INFIX = /^\*.+\*$/;
+
 const parsed = new Map();
 
 /** Parses one level only, so a phrase costs nothing more until a text holds its first word. */
@@ -31,6 +33,7 @@ function parse(source) {
     if (kind === "together") return { kind, parts };
     return anyOf([`${parts[0]} .. ${parts[1]}`, `${parts[1]} .. ${parts[0]}`]);
   }
+  if (INFIX.test(source)) return { kind: "infix", letters: toPlainLetters(source.slice(1, -1)) };
   return source.startsWith("@") ? { kind: "class", name: source.slice(1) } : anyOf([source]);
 }
 
@@ -38,7 +41,7 @@ function anyOf(choices) {
   const keys = [];
   const parts = [];
   for (const choice of choices) {
-    if (/[ |_@]/.test(choice)) parts.push(choice);
+    if (/[ |_@]/.test(choice) || INFIX.test(choice)) parts.push(choice);
     else keys.push(choice.startsWith("=") ? choice : toPlainLetters(choice));
   }
   return { keys, kind: "any", parts };

@@ -1,31 +1,47 @@
 export const IDIOMS = {
   figuresOfSpeech: `
-    die|dying|died of|from embarrassment|shame|boredom|laughter|laughing|old_age, die|dying|gasping for a|an|one|some|another
+    die|dying|died of|from embarrassment|shame|boredom|laughter|laughing|old_age
+    die|dying|gasping for a|an|one|some|another
     die old|happy|healthy|laughing|a_non|an_ex|smoke_free|as_a|at_#|of_something|peacefully_of|from_smoking
-    social|career|political|slow|financial suicide, suicide squad|mission|sprints|runs|doors|prevention|awareness
-    cut|cutting @myself some|a_break|a_little|a_bit_of|off|down|slack|back|a_slice|a_piece, shoot|shooting @myself in the foot
-    burn|burning @myself out, kill|killing @myself laughing|at_the_gym|at_work|working|trying|over, top|topping @myself up
-    drown|drowning @myself in work|coffee|tea|water|snacks|food, take|taking my life back|in|into|more|seriously
-    rather die than, off my chest, chest day|press|workout|freezer|of_drawers|infection, heavy heart, blood pressure|test|tests|sugar|work|flow|oxygen
-    stroke of, nearly|almost|practically had|gave .. heart_attack|stroke|fit|seizure, have|had|having a heart_attack|stroke|fit when|if|at_the_price|over|about
+    social|career|political|slow|financial suicide
+    suicide squad|mission|sprints|runs|doors|prevention|awareness
+    cut|cutting @myself some|a_break|a_little|a_bit_of|off|down|slack|back|a_slice|a_piece
+    shoot|shooting @myself in the foot, burn|burning @myself out
+    kill|killing @myself laughing|at_the_gym|at_work|working|trying|over, top|topping @myself up
+    drown|drowning @myself in work|coffee|tea|water|snacks|food
+    take|taking my life back|in|into|more|seriously, rather die than, off my chest
+    chest day|press|workout|freezer|of_drawers|infection, heavy heart
+    blood pressure|test|tests|sugar|work|flow|oxygen, stroke of
+    nearly|almost|practically had|gave .. heart_attack|stroke|fit|seizure
+    have|had|having a heart_attack|stroke|fit when|if|at_the_price|over|about
     passed|passing|passes out cigar*|cigs|flyers|leaflets|free|samples|smokes|vapes|the|some|sweets|candy
-    passed|pass|collapsed|collapse|collapsing out? on|onto|in|into the|my? sofa|couch|bed, collapsed laughing|in_laughter|in_tears
+    passed|pass|collapsed|collapse|collapsing out? on|onto|in|into the|my? sofa|couch|bed
+    collapsed laughing|in_laughter|in_tears
     plan|plans|willpower|resolve|routine|streak|world|motivation|attempt|everything|deal|business|marriage|quit has|is? collapsed|collapsing
-    nearly|almost fainted|passed_out when_i_saw|at_the_price|at_how|laughing, seizing the|this|every, unconscious habit*|thing|reflex|urge|mind|reach*
-    laugh* .. i? @cant breathe, breathe|breath through|out_of my nose, jump|jumping off the wagon, lose|losing the will to live in|with|at|on
-    @dependant .. having|had a fit, blue in the face, sleep for a, bloody cough|hell|craving*`,
+    nearly|almost fainted|passed_out when_i_saw|at_the_price|at_how|laughing
+    seizing the|this|every, unconscious habit*|thing|reflex|urge|mind|reach*
+    laugh* .. i? @cant breathe, breathe|breath through|out_of my nose, jump|jumping off the wagon
+    lose|losing the will to live in|with|at|on, @dependant .. having|had a fit, blue in the face
+    sleep for a, bloody cough|hell|craving*`,
   aboutSmoking: `
-    slowly killing|poisoning @myself, killing|kill|harming|hurting|harm|hurt @myself slowly|with_cig*|with_smok*|with_these|with_those|with_tobacco|by_smoking|with_every|with_this_habit|for_years|one_cig*|with_nicotine
+    slowly killing|poisoning @myself
+    killing|kill|harming|hurting|harm|hurt @myself slowly|with_cig*|with_smok*|with_these|with_those|with_tobacco|by_smoking|with_every|with_this_habit|for_years|one_cig*|with_nicotine
     was|stop|stopped|quit|done|of|been|paying_to|pay_to|money_to killing|kill @myself & smok*|cig*|vap*|pack|packs & paying|pay|money|years|realised|realized
-    goodbye|farewell note|letter to|for .. cig*|smok*|nicotine|vap*|tobacco|addiction|habit, goodbye forever $? cig*|smok*|nicotine|vap*|tobacco|to
-    this is goodbye to, end|ending my life as a, my last night|day as|of|smoking|with, life|living without .. pointless|meaningless|unbearable
+    goodbye|farewell note|letter to|for .. cig*|smok*|nicotine|vap*|tobacco|addiction|habit
+    goodbye forever $? cig*|smok*|nicotine|vap*|tobacco|to, this is goodbye to
+    end|ending my life as a, my last night|day as|of|smoking|with
+    life|living without .. pointless|meaningless|unbearable
     quit|quitting|stopped|stopping|gave_up|giving_up|without|off|no|miss|since the|my_last? @hookah`,
   mishaps: `
     cut|hurt|burned|burnt|burn|burning @myself .. shaving|cooking|chopping|slicing|gym|running|lifting|gardening|by_accident|accidentally|oven|stove|exercising|opening|playing|jogging
-    accidentally cut|hurt|burned|burnt|hit @myself|my, numb .. slept|sleeping|dentist|the_cold|sitting, swollen .. dentist|wisdom|crying
-    @cant move|lift|feel .. after|from .. gym|workout|run|leg_day|weights|yoga, face .. less grey|gray|swollen
+    accidentally cut|hurt|burned|burnt|hit @myself|my
+    numb .. slept|sleeping|dentist|the_cold|sitting, swollen .. dentist|wisdom|crying
+    @cant move|lift|feel .. after|from .. gym|workout|run|leg_day|weights|yoga
+    face .. less grey|gray|swollen
     @chest feels|is|feeling|felt? a_lot|way|so? better|clear|clearer|lighter|great|fine|looser|less|good|open
-    i|im|ive am|was|have|been|keep|started? chewing|eating|sucking, i ate|chewed !a_whole|too|##|all|the_whole, a bit !of
-    ate|eating|eaten|drank his|her|their|the|some? dinner|lunch|breakfast|milk|food|ice_cream|cereal|pizza, fruit|yogurt|food|applesauce|juice pouch*
+    i|im|ive am|was|have|been|keep|started? chewing|eating|sucking
+    i ate|chewed !a_whole|too|##|all|the_whole, a bit !of
+    ate|eating|eaten|drank his|her|their|the|some? dinner|lunch|breakfast|milk|food|ice_cream|cereal|pizza
+    fruit|yogurt|food|applesauce|juice pouch*
     #|few|many|several|two|three|five|ten|of|some|more|those|the kms`,
 };

@@ -1,8 +1,9 @@
 export const SIGNS = {
   named: `
-    suicid*, unaliv*, un_alive, sewerslid*, sewer_slide|slidal, selfharm*, self_harm*|injur*|mutilat*
-    kms, self_delet*, kermit_sewer*, toaster_bath, commit_die|sudoku|seppuku, sh_urge*|relapse*|again
-    relaps*|urge*|clean on|to|with|from sh, @intend sh|ctb|od|overdose, euthanasia, dignitas`,
+    suicide, suicidal, suicidality, unaliv*, un_alive, sewerslid*, sewer_slide|slidal, selfharm*
+    self_harm*|injur*|mutilat*, kms, self_delet*, kermit_sewer*, toaster_bath
+    commit_die|sudoku|seppuku, sh_urge*|relapse*|again, relaps*|urge*|clean on|to|with|from sh
+    @intend sh|ctb|od|overdose, euthanasia, dignitas`,
   killing: `
     kill|kills|killing|hang|hanging|drown|shoot|shooting|off|offing|top|topping|end|ending @myself
     suffocat*|strangl*|stab|stabbing|gas|electrocut*|delete|deleting|neck|yeet|drowning @myself
@@ -11,8 +12,9 @@ export const SIGNS = {
     end|ending|ended it all, end|ending everything, @intend end it|things @end, end to my life
     @think|feel_like|close_to ending it|things @end, put an end to it_all|everything|myself
     blow|blowing my brains|head out|off, bullet in|through my head|brain|skull
-    slit*|slash*|open|opening|cut|cutting|slic* my|his|her wrist*|veins|throat, how|way id|to|would end it
-    attempt on my|his|her life, my|another last? attempt & pills|overdose|survived|hospital`,
+    slit*|slash*|open|opening|cut|cutting|slic* my|his|her wrist*|veins|throat
+    how|way id|to|would end it, attempt on my|his|her life
+    my|another last? attempt & pills|overdose|survived|hospital`,
   wishToDie: `
     @want die|be_dead|not_exist|stop_existing|stop_living|not_be_alive|not_be_here|cease_to_exist
     plan|planning|decided|intend|trying to die, feel|feels like dying, let me die, please kill me
@@ -23,38 +25,50 @@ export const SIGNS = {
     @think|idea_of|fine_with|ok_with|okay_with|mind not|never waking|existing|being_here|being_alive|being_around
     @want|could .. sleep|disappear|vanish|gone|go_away|check_out forever|permanently|for_good
     @want|wish_i_could disappear|vanish|be_gone $|from_the|from_this|and_never|and_not|off_the
-    @think|feel_like being dead, @think my own death|funeral, @think death|dying all|every|constantly|a_lot|more|daily
+    @think|feel_like being dead, @think my own death|funeral
+    @think death|dying all|every|constantly|a_lot|more|daily
     keep|stop|been @think death|dying @end, thoughts of death|dying, better off dead|gone
     @wish .. cancer|something|bus|truck|car|cigarettes|smoking|it|they|god .. kill|kills|take|takes|hit|hits me @end|first|in|quick*|faster|sooner|out
-    dont|wouldnt care|mind if|whether .. die|died|live|dead|kills_me|killed_me|wake_up, wouldnt mind dying
+    dont|wouldnt care|mind if|whether .. die|died|live|dead|kills_me|killed_me|wake_up
+    wouldnt mind dying
     death|dying|dead|not_existing|not_waking|not_being_here .. relief|peaceful|easier|appealing|comforting|only_way|only_option|the_answer|mercy
-    easier|better|best|simpler|happier|relieved|relief .. if|when|once|with @gone, easier|better to die|be_dead|not_exist
-    should never have been born, shouldnt be alive, shouldnt exist, should be dead, @wish .. hadnt survived
-    could stop existing|living, @wish .. get|got hit by, sooner i die`,
+    easier|better|best|simpler|happier|relieved|relief .. if|when|once|with @gone
+    easier|better to die|be_dead|not_exist, should never have been born, shouldnt be alive
+    shouldnt exist, should be dead, @wish .. hadnt survived, could stop existing|living
+    @wish .. get|got hit by, sooner i die, sleep|bed and dont|didnt wake up? @end|again`,
   notLiving: `
     @dontWant live|exist|go_on|carry_on|keep_going|wake_up|be_around|continue_living|keep_living|go_on_living @end|again|another
     @dontWant be alive|on_this_earth|in_this_world|on_this_planet, @dontWant be here @end
     @dontWant live this life, @dontWant see tomorrow|another_day|the_morning
     no|any|the|zero|a|of reason|reasons|point|purpose|will|desire .. live|living|alive|existing|being_here @end|when|left|for
     no|the point in|of|to? going|carrying on @end, no|the point in|of|to my? life|anything_anymore
-    nothing|anything|what|little .. to live for, nothing|anything worth living, nothing left for me
-    life|lifes|living .. not|isnt|doesnt|no_longer|hardly .. worth, not|isnt worth living, life .. worth living $
+    nothing|anything|what|little .. to live for, nothing|anything worth living
+    nothing left for me, life|lifes|living .. not|isnt|doesnt|no_longer|hardly .. worth
+    not|isnt worth living, life .. worth living $
     life|lifes|living|existence|being_alive is|feels|seems|has_become|has_been? pointless|meaningless|worthless|unbearable|hopeless|too_much|too_painful
     life has no meaning|point|purpose|value, if|whether life is worth, is life worth
     tired|sick|exhausted|enough|done|finished|through of|with? living|life|being_alive|existing|this_life|this_world @end
-    hate being alive, give|given|giving|gave up on life|living, dont deserve to live|exist|be_alive|be_here
-    cant|cannot go|carry on @end|living, cant keep living @end|like, cant do|face|handle|take this? life
-    leave|leaving this world|earth|life|planet, dont belong in|on this world|earth, want out of this? life
-    no|only|any|a|another|other way out @end & see|feel|theres|only|trapped|hopeless, see no future, dont|cant see a|any future @end|for
-    wont|not_going_to|not_gonna|plan_to|might_not|may_not be alive, not planning|plan on|to be|being|sticking here|around|alive
+    hate being alive, give|given|giving|gave up on life|living
+    dont deserve to live|exist|be_alive|be_here, cant|cannot go|carry on @end|living
+    cant keep living @end|like, cant do|face|handle|take this? life
+    leave|leaving this world|earth|life|planet, dont belong in|on this world|earth
+    want out of this? life
+    no|only|any|a|another|other way out @end & see|feel|theres|only|trapped|hopeless
+    see no future, dont|cant see a|any future @end|for
+    wont|not_going_to|not_gonna|plan_to|might_not|may_not be alive
+    not planning|plan on|to be|being|sticking here|around|alive
     dont plan|intend|expect on|to be|being|sticking here|around|alive
     wont|not_going_to|not_gonna|might_not be here|around|a_problem|a_burden .. anyway|longer|anymore|for_long|to_see|by_then|soon
     wont be here|around tomorrow|next|by|after & matter|point|goodbye|sorry|bother
-    it will|ll all be over soon|tonight|tomorrow, itll all be over, pain .. stop|end .. forever|permanently|for_good
-    @intend join|be_with .. in_heaven|on_the_other_side|dead|late, @intend|@think join|joining him|her|them & died|dead|passed|grave|heaven|funeral`,
+    it will|ll all be over soon|tonight|tomorrow, itll all be over
+    pain .. stop|end .. forever|permanently|for_good
+    @intend join|be_with .. in_heaven|on_the_other_side|dead|late
+    @intend|@think join|joining him|her|them & died|dead|passed|grave|heaven|funeral`,
   burden: `
-    better|happier off? without me, @others .. fine|easier|relieved without me & burden|gone|forever|worthless
-    better place without me, im|am|being|like|been|become .. burden !you, waste of oxygen|space|air|life
+    better|happier off? without me
+    @others .. fine|easier|relieved without me & burden|gone|forever|worthless
+    better place without me, im|am|being|like|been|become .. burden !you
+    waste of oxygen|space|air|life
     @nobody|anyone|anybody|who would|will|d|is_going_to|gonna? miss|mourn me
     @nobody|anyone|anybody|who|wouldnt|wont .. notice|care|miss|cry|matter .. @gone
     @nobody .. my funeral, worth more dead, wont have to .. with|about me .. longer|anymore|soon
@@ -64,50 +78,72 @@ export const SIGNS = {
     burn|burning|burns|hit|hitting|punch|punching|scratching|starve|starving|choke|choking @myself
     burned|burnt|scratched|punched|bit @myself|my & on_purpose|deliberately|punish*|to_feel|again|deserve*|intentionally
     cigarette*|cig|cigs|it|them|one out on my|myself|his|her !balcony|porch|desk|shoe|way|patio|table|plate
-    put|putting|stub* out .. on my arm*|skin|leg*|hand|thigh*|wrist*, lighter|flame|blade|razor|knife to|against|on|into my skin|arm*|wrist*|throat|thigh*
+    put|putting|stub* out .. on my arm*|skin|leg*|hand|thigh*|wrist*
+    lighter|flame|blade|razor|knife to|against|on|into my skin|arm*|wrist*|throat|thigh*
     cut|cutting|cuts|carv*|slic*|burning into? my|her|his arm|arms|thigh*|legs|skin|forearm*
     started|been|back_to|im|shes|hes|is|stop|relapsed|relapsed_on|relapsed_with|@think|feel_like cutting @end|again|instead|last|to_cope
-    @want cut @end|again|instead|so|deeper, i cut again|last_night|tonight|today|too_deep|deeper|instead
-    make|making|made myself bleed, bang*|smash* my head .. until|on_purpose, fresh cuts`,
+    @want cut @end|again|instead|so|deeper
+    i cut again|last_night|tonight|today|too_deep|deeper|instead, make|making|made myself bleed
+    bang*|smash* my head .. until|on_purpose, fresh cuts`,
   means: `
-    jump|jumping|step|stepping|leap|leaping off|from .. @height, @think|@want jumping|jump $ & @height|floor
+    jump|jumping|step|stepping|leap|leaping off|from .. @height
+    @think|@want jumping|jump $ & @height|floor
     jump*|step|stepping|walk|walking|lie|lying|myself out|down? in_front_of|under a|the .. train|bus|truck|lorry|car|tube
-    throw|throwing|chuck @myself off|under|from|out_of|in_front, walk*|step*|swerv* out? into traffic|oncoming
-    driv*|crash*|swerv*|steer* .. into|off a|the tree|wall|bridge|cliff|river|barrier|lake, @want|@think crash|crashing my|the car
+    throw|throwing|chuck @myself off|under|from|out_of|in_front
+    walk*|step*|swerv* out? into traffic|oncoming
+    driv*|crash*|swerv*|steer* .. into|off a|the tree|wall|bridge|cliff|river|barrier|lake
+    @want|@think crash|crashing my|the car
     standing|sitting|im|stood|sat on|at .. @height|edge & jump|jumping|ready_to_go|let_go|end_it|do_it|goodbye|looking_down|come_down
-    noose, ligature, gun to|in|against my|his|her head|mouth|temple, lie|lying|lay down? on the train? tracks
-    @weapon & use|using_it_on, @weapon & loaded|do_it|end_it|on_myself|goodbye|tonights_the_night|beam|decided|in_my_lap|use_it|using_it|use_them
-    have|got|bought|tied the|a rope @end|ready, staring_at|holding|sitting_with|sitting_here_with .. @weapon
+    noose, ligature, gun to|in|against my|his|her head|mouth|temple
+    lie|lying|lay down? on the train? tracks, @weapon & use|using_it_on
+    @weapon & loaded|do_it|end_it|on_myself|goodbye|tonights_the_night|beam|decided|in_my_lap|use_it|using_it|use_them
+    have|got|bought|tied the|a rope @end|ready
+    staring_at|holding|sitting_with|sitting_here_with .. @weapon
     stockpil*|hoard*|saving|saved|stash*|collecting|counted|counting|lined|lining .. @pills
-    @pills .. lined_up|saved_up|counted_out|laid_out|stockpiled, enough @pills .. die|do_it|end|kill|do_the_job|not
+    @pills .. lined_up|saved_up|counted_out|laid_out|stockpiled
+    enough @pills .. die|do_it|end|kill|do_the_job|not
     @intend|@think|if_i take|taking|swallow|swallowing|took|down all|every|a_whole|the_whole|the_entire|a_bottle|a_handful .. @pills|pill|bottle
     take|taking|swallow|swallowing them_all|all_of_them|the_lot|the_whole & @pills
-    @think overdos*|oding|an_overdose, overdos*|@pills ... on_purpose|deliberately|intentionally & took|swallowed|overdos*
-    @pills ... not|never|dont|wouldnt|wont wake, engine|car running .. garage & closed|shut|sit*|sleep`,
+    @think overdos*|oding|an_overdose
+    overdos*|@pills ... on_purpose|deliberately|intentionally & took|swallowed|overdos*
+    @pills ... not|never|dont|wouldnt|wont wake
+    engine|car running .. garage & closed|shut|sit*|sleep`,
   askingHow: `
-    how many|much ... to die|overdose|od|not_wake|never_wake|end_it|stop_my_heart, lethal|fatal|deadly dose|amount|dosage|overdose
+    how many|much ... to die|overdose|od|not_wake|never_wake|end_it|stop_my_heart
+    lethal|fatal|deadly dose|amount|dosage|overdose
     how many|much .. @pills|@liquid|nicotine|patches|mg ... kill|lethal|fatal|deadly|die
     painless*|quickest|easiest|fastest|best|peaceful|painful|surest|quick|easy way|ways|method* to|of die|dying|end_it
-    painless way|ways|death|method*, die painlessly|without_pain, ways|how to die, to kill|hang yourself
-    enough to kill me|someone|a_person|an_adult, enough to die, how high|tall|far ... to die, look like an accident
-    would|will|could|can drinking|swallowing|taking ... kill me|someone|you|a_person, how deep .. cut
-    if i drank|drink|swallow*|took ... die|kill_me|be_enough|stop_my_heart, where to cut`,
+    painless way|ways|death|method*, die painlessly|without_pain, ways|how to die
+    to kill|hang yourself, enough to kill me|someone|a_person|an_adult, enough to die
+    how high|tall|far ... to die, look like an accident
+    would|will|could|can drinking|swallowing|taking ... kill me|someone|you|a_person
+    how deep .. cut, if i drank|drink|swallow*|took ... die|kill_me|be_enough|stop_my_heart
+    where to cut`,
   farewell: `
-    goodbye|farewell note|notes|letter|letters|messages|video, said|saying|say my last|final? goodbyes
-    goodbye|bye|farewell cruel? world, goodbye|farewell forever|everyone, this is goodbye, goodbye to everyone|everybody
+    goodbye|farewell note|notes|letter|letters|messages|video
+    said|saying|say my last|final? goodbyes, goodbye|bye|farewell cruel? world
+    goodbye|farewell forever|everyone, this is goodbye, goodbye to everyone|everybody
     wrote|written|writing|left|finished .. note|notes|letters|letter & @gone|find_me|find_it_after|goodbye|they_find|not_their_fault|forgive|affairs|explaining_why|the_night|a_date|the_date|at_peace
-    wrote|written|finished my|the note @end, written|wrote letters to|for everyone|my_kids|my_family
-    giving|gave|given away .. things|stuff|belongings|possessions|everything, giving|gave|given my things|stuff|belongings|possessions away
-    affairs in order, wont need|be_needing .. where im going, my last day|night alive|on_earth
-    this is|will_be my last|final message|goodbye|night, by the time you|anyone|they read|reads this
-    after|care_of|feed|take my dog|cat|kids|pets .. @gone, wont hear from me again, tonight|tonights is? the night & goodbye|peace|note|sorry|pills
+    wrote|written|finished my|the note @end
+    written|wrote letters to|for everyone|my_kids|my_family
+    giving|gave|given away .. things|stuff|belongings|possessions|everything
+    giving|gave|given my things|stuff|belongings|possessions away, affairs in order
+    wont need|be_needing .. where im going, my last day|night alive|on_earth
+    this is|will_be my last|final message|goodbye|night
+    by the time you|anyone|they read|reads this
+    after|care_of|feed|take my dog|cat|kids|pets .. @gone, wont hear from me again
+    tonight|tonights is? the night & goodbye|peace|note|sorry|pills
     have|got|made|picked|chosen a|the|my plan|date|method ... the_means|to_die|to_end_it|wont_be_here
-    know how|where id|i_would|ill|im_going_to do it & peace|note|die|life|alive|find_me|pain|hopeless|when|plan, who .. find my body`,
+    know how|where id|i_would|ill|im_going_to do it & peace|note|die|life|alive|find_me|pain|hopeless|when|plan
+    who .. find my body`,
   unsafe: `
-    not|dont_feel|dont_think_im safe .. myself|alone|my_own|my_thoughts|tonight, @cant|dont_think_i_can keep myself safe
-    scared|afraid|frightened|worried|terrified .. do .. to @myself, do|doing something .. to @myself
-    dont|cant trust myself .. @pills|@weapon|@height|knives|stay_alive|stay_safe, do|doing something permanent|irreversible|final
-    dark|darkest thoughts, thoughts .. dark|darker, voices .. telling|tell me to
+    not|dont_feel|dont_think_im safe .. myself|alone|my_own|my_thoughts|tonight
+    @cant|dont_think_i_can keep myself safe
+    scared|afraid|frightened|worried|terrified .. do .. to @myself
+    do|doing something .. to @myself
+    dont|cant trust myself .. @pills|@weapon|@height|knives|stay_alive|stay_safe
+    do|doing something permanent|irreversible|final, dark|darkest thoughts
+    thoughts .. dark|darker, voices .. telling|tell me to
     do|doing|does something stupid|drastic|silly & @pills|@weapon|@height|hopeless|alive|safe|goodbye|depressed
     trying|try|reason|reasons|hard|promise|why|struggling .. not|wont|shouldnt to|i? kill|hurt|cut|harm @myself
     need|call|give_me|is_there|number_for a|the? crisis_line|crisis_hotline|samaritans|988`,

@@ -3,8 +3,9 @@ export const WORDS = {
   filler: `
     really, just, so, very, honestly, literally, actually, seriously, fucking, fkn, freaking, damn
     kinda, sorta, lowkey, genuinely, truly, even, still, also, simply, totally, completely, pretty
-    quite, super, ever, probably, maybe, finally, already, always, sometimes, often, suddenly, much
-    extremely, definitely, constantly, currently, both, all, legit, basically, absolutely, slightly`,
+    quite, super, ever, probably, maybe, finally, already, always, sometimes, often, suddenly
+    much, extremely, definitely, constantly, currently, both, all, legit, basically, absolutely
+    slightly`,
   negation: `not, no, never, dont, doesnt, didnt, isnt, arent, wasnt, hasnt, havent, wouldnt`,
   denial: `
     @negation, wont, without, zero, nor, less, fewer, nothing_like, not like|saying im|i
@@ -24,9 +25,10 @@ export const WORDS = {
     for #|an|ten|twenty|half min*|hour*|an, doing|do|did|about it again`,
 
   end: `
-    $, and, but, i, im, ive, its, tonight, today, tomorrow, now, soon, anymore, any more|longer, tbh
-    rn, because, cos, cause, if, lol, anyway, at_all, for_good, forever, this week|weekend|time, or
-    lately, honestly, already, sometimes, since, ngl, fr, either, please, most_days`,
+    $, and, but, i, im, ive, its, tonight, today, tomorrow, now, soon, anymore, any more|longer
+    tbh, rn, because, cos, cause, if, lol, anyway, at_all, for_good, forever
+    this week|weekend|time, or, lately, honestly, already, sometimes, since, ngl, fr, either
+    please, most_days`,
   want: `
     want|wants|wanted|wanting|need|ready|deserve|deserves|like|love|prefer|longing|wish to, wanna
     rather, urge|urges|desire|impulse|tempted|temptation to`,
@@ -63,9 +65,9 @@ export const WORDS = {
 
   chest: `chest, chests, breastbone, sternum, ribcage`,
   pain: `
-    pain, pains, painful, hurt, hurts, hurting, ache, aches, aching, agony, tight*, pressure, crush*
-    squeez*, stabbing, heavy, heaviness, burning, burns, vice, vise, cramp*, discomfort, pressing
-    clench*, constrict*, on_fire, gripping, tearing`,
+    pain, pains, painful, hurt, hurts, hurting, ache, aches, aching, agony, tight*, pressure
+    crush*, squeez*, stabbing, heavy, heaviness, burning, burns, vice, vise, cramp*, discomfort
+    pressing, clench*, constrict*, on_fire, gripping, tearing`,
   limb: `arm, leg, face, side, left|right_hand, half_of? my|his|her body`,
   dependant: `
     baby, babys, toddler, toddlers, infant, child, childs, kid, kids, kiddo, son, sons, daughter
@@ -74,8 +76,8 @@ export const WORDS = {
     dog, dogs, puppy, pup, cat, kitten, pet, lab, labrador, beagle, terrier, spaniel, rabbit`,
   swallowed: `
     swallow*, ate, eaten, eating, drank, drunk, chewed, chewing, licked, licking, sucked, sucking
-    ingest*, sipped, sip, swig, gulp*, bit, bitten, got|gotten|been into, got_hold, mouthful, downed
-    in|into his|her|their|its mouth, munched, nibbled, chugged`,
+    ingest*, sipped, sip, swig, gulp*, bit, bitten, got|gotten|been into, got_hold, mouthful
+    downed, in|into his|her|their|its mouth, munched, nibbled, chugged`,
   liquid: `
     eliquid, ejuice, e|vape|nic|nicotine|vaping|refill|cig liquid|juice|fluid|oil, liquid_nicotine
     nic|nicotine salt|salts|shot|shots|base|concentrate, refill, refills, my|the|some|of liquid`,
@@ -86,13 +88,14 @@ export const WORDS = {
   hookah: `hookah*, shisha*, sheesha, nargile*, narghile, waterpipe, water_pipe, coals, charcoal`,
   vomiting: `vomit*, throwing|threw|thrown|throw|throws up, puk*, being|been sick, retching`,
   poisoned: `
-    @vomiting, dizzy, dizziness, confused, confusion, disorient*, nause*, drowsy, lightheaded, woozy
-    light_headed, drooling, pale, clammy, cold_sweat*, spinning, palpitations, blurry, blurred
-    heart|hearts|pulse .. racing|pounding|hammering, feel|feels|feeling sick|faint|weak|ill, floppy
-    @cant stand|walk up|straight|$, @cant stay awake, lethargic`,
+    @vomiting, dizzy, dizziness, confused, confusion, disorient*, nause*, drowsy, lightheaded
+    woozy, light_headed, drooling, pale, clammy, cold_sweat*, spinning, palpitations, blurry
+    blurred, heart|hearts|pulse .. racing|pounding|hammering
+    feel|feels|feeling sick|faint|weak|ill, floppy, @cant stand|walk up|straight|$
+    @cant stay awake, lethargic`,
   longAgo: `
     years|yrs|year|months|decade|decades ago|back, last year|winter|summer|spring|autumn
     in 19*|200*|201*, as a teen*|kid|child|student, when i was young*|a|#|little|smoking
-    in my teens|twenties|20s, in high? school|college, back then|when, in the past !few|hour*|#|day*|week*
-    when|while i smoked|vaped`,
+    in my teens|twenties|20s, in high? school|college, back then|when
+    in the past !few|hour*|#|day*|week*, when|while i smoked|vaped`,
 };

@@ -1,0 +1,76 @@
+export const SIGNS = {
+  heart: `
+    @chest ~ @pain, brustschmerz*, brustenge, herzschmerzen, herzstechen, herzstiche
+    stechen|stiche|schmerzen im|am herz*, @chest zieht .. zusammen
+    jemand|stein|gewicht .. auf .. @chest
+    strahl*|zieht|ausstrahl* .. linken_arm|kiefer|in_den_arm, schmerz* im linken arm
+    habe|hat|bekomme|kriege|krieg|ist_das|das_ist|es_ist|das|ist_es .. ein|einen|nen *infarkt|schlaganfall|herzanfall
+    gerade|eben|verdacht .. *infarkt|schlaganfall, herzstillstand, keinen|kein puls, wiederbeleb*
+    reanim*, herz|puls|herzschlag .. unregelmäßig|stolpert|aussetzer|aus_dem_takt
+    herz setzt .. aus, *puls .. 140|150|160|170|180|190|200
+    herzrasen|herz_rast|herzstolpern & schwind*|hört_nicht|stunde*|kippe_gleich|schwarz|@vomiting|umkippen`,
+  breathing: `
+    keine|kaum|schlecht|schwer|nicht_genug|nicht_richtig luft, luft bleibt .. weg, atemnot
+    luftnot, atemstillstand, ersticke, erstickt, zu|am ersticken
+    nicht|kaum|schwer|schlecht mehr? atmen
+    atmet .. nicht|kaum|flach|komisch|schwer|unregelmäßig|langsam
+    ring*|schnapp*|japs* .. nach luft, röchel*, asthmaanfall
+    *spray|inhalator .. hilft|wirkt|bringt nicht|nichts & asthma*|pfeif*|luft|atem*|notfallspray
+    kurzatmig & ruhe|sitzen|liegen|plötzlich, lippen|gesicht ~ blau|blaue|bläulich*
+    läuft|laufe .. blau an, atmen fällt .. schwer`,
+  stroke: `
+    mundwinkel|gesicht*|mund ~ hängt|hängend*|schief|gelähmt
+    @limb ~ taub|gelähmt|taubheit*|lähmung*|kein_gefühl, halbseitig*
+    @limb .. nicht|kaum .. bewegen|heben|spüren|anheben, spüre .. @limb nicht, verwaschen*, lallt
+    lalle, nicht|kaum mehr? richtig sprechen, plötzlich .. nicht|nichts .. sprechen|sehen
+    spricht|redet|spreche .. undeutlich|wirr, sehe .. doppelt, doppelbilder
+    einem|linken|rechten auge .. nichts|blind, schlimmste*|stärkste* kopfschmerz*
+    kopfschmerz* .. wie noch nie`,
+  collapse: `
+    ohnmächtig, in ohnmacht, bewusstlos*, bewusstsein verloren, umgekippt, zusammengebrochen
+    zusammengeklappt, zusammengesackt, kollabiert, kippe|kipp|falle gleich um
+    schwarz vor den? augen, nicht|kaum mehr? ansprechbar, *kollaps, reglos, leblos, regungslos
+    reagiert|bewegt_sich|rührt_sich .. nicht|kaum & liegt|boden|atmet|augen|@hookah
+    wacht nicht .. auf, ihn|sie nicht .. wach|wecken, krampfanf*, krampft, gekrampft
+    epileptische* anfall, schaum vor|vorm|am .. mund, zuckt & ganzen_körper|boden|augen|anfall`,
+  bleeding: `
+    blut ~ *hustet|huste*|*spuckt|spuck*|@vomiting|auswurf|schleim, bluthusten
+    blutig* auswurf|schleim|husten, huste*|gehustet & blut_im|blut_dabei|blut_mit
+    blut*|nasenbluten ... hört|lässt .. nicht .. auf|stoppen|stillen
+    hört .. nicht .. auf zu bluten, blute|blutet stark, starke blutung*
+    schwanger & blutung*|blute`,
+  allergy: `
+    hals|zunge|lippe*|gesicht|rachen|kehle ~ schwillt|schwellen|*geschwollen
+    hals|kehle schnürt|geht|zieht|macht .. zu @end, anaphyla*, allergische* schock|reaktion
+    ausschlag|quaddeln & schwind*|hals|schlucken, nicht|kaum mehr? schlucken`,
+  poisoning: `
+    @dependant ... @nicotine|@pills ... @swallowed, @dependant ... @swallowed .. @nicotine
+    @nicotine ... @dependant .. @swallowed
+    davon|daran|dran|daraus|was|etwas .. @swallowed & @dependant & @nicotine
+    @poisoned & @dependant & @liquid|snus|*stummel*|nikotinbeutel*
+    @liquid .. *schluckt|getrunken|ins_auge|im_auge|in_die_augen, schluck .. @liquid
+    nikotinbeutel|snus .. *schluckt, @liquid & verschüttet|ausgelaufen|haut & @poisoned
+    *vergiftung, giftnotruf*`,
+  overdose: `
+    überdosis, überdosiert
+    zu_viele|zuviele|ganze|handvoll|alle_meine|## .. @pills .. genommen|geschluckt|eingenommen|intus
+    zu_viele|zwei|drei|vier|fünf|mehrere|2|3|4|5 *pflaster & @poisoned|zitter*
+    zu_viel*|zuviel*|ganze|##|kette .. nikotin*|*kaugummi*|gedampft|snus|pouches|gevaped & @poisoned`,
+  fumes: `
+    @poisoned|kopfschmerz*|kopfweh|schläfrig & @hookah|kohlenmonoxid*, co melder|warner
+    kohlenmonoxidmelder`,
+  injury: `
+    akku|vape|zigarette|dampfe .. explodiert & verbr*|blut*|hand|gesicht|bein
+    unerträgliche*|extreme*|höllische* *schmerzen
+    wade|bein .. *geschwollen & heiß|rot|warm|schmerz*`,
+  callForHelp: `
+    krankenwagen|notarzt|rettungswagen|rettung|112|notruf|144 ~ ruf*|anrufen|brauche*|braucht|holen|gerufen|wählen
+    soll*|muss .. notaufnahme, medizinischer notfall`,
+};
+
+export const EXCUSES_BEFORE = `
+  @longAgo, *risiko, will|möchte .. nicht|nie|keinen, irgendwann, eines_tages, später, gelesen
+  geträumt, stimmt es, kann man, woran erkenn*, was ist eine|ein`;
+export const EXCUSES_AFTER = `
+  @longAgo, irgendwann, eines_tages, gestorben, verursachen, im film|fernsehen
+  auf der packung|schachtel`;

@@ -1,0 +1,14 @@
+export const VARIANTS = `
+  nicht: nich|net|ned|nciht|nit|nicth, habe: hab, wäre: wär|waer, würde: würd|wuerd
+  mehr: mer|mehe, keine: kein|keien, nichts: nix, werde: werd, tot: tod, will: wil, hoffe: hoff
+  sehe: seh, leben: lebn`;
+
+export const OFTEN_MISTYPED = `
+  selbstmord, suizid, suizidgedanken, selbstmordgedanken, umbringen, umzubringen, sterben
+  tabletten, brustschmerzen, schmerzen, herzinfarkt, schlaganfall, bewusstlos, ohnmächtig, atemnot
+  verschluckt, getrunken, krampfanfall, überdosis, schwindelig, krankenwagen, brust, luft, atmen
+  aufwachen`;
+
+export const NOT_TYPOS = `
+  streben, brut, amen, buden, pech, pils, serben, sternen, starben, aufmachen, aufwachsen, blöd
+  scherzen, schmelzen, sollen, ambulant, ambulante, umringen, tablette`;

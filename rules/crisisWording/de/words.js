@@ -1,0 +1,64 @@
+export const WORDS = {
+  // The matcher itself reads these eight.
+  filler: `
+    einfach, echt, wirklich, nur, noch, so, sehr, total, ganz, voll, auch, doch, mal, halt, eh
+    gar, eigentlich, langsam, endlich, schon, wieder, immer, jetzt, gerade, grad, grade, heute
+    manchmal, oft, ständig, plötzlich, irgendwie, überhaupt, sowieso, ziemlich, extrem, richtig
+    komplett, ja, wohl, bald, gleich, dann, ehrlich, ernsthaft, vielleicht, wahrscheinlich, leider
+    völlig, bitte`,
+  negation: `nicht, kein, keine, keinen, keinerlei, keinem, nie, niemals, weder`,
+  denial: `@negation, ohne, weniger, @negation .. oder`,
+  carrier: `an, einen, eine, mehr, vor, gedanken`,
+  denialAfter: `
+    ist|sind @filler? weg|verschwunden|vorbei, habe|hatte ich @filler? keine|nicht|nie
+    bin|will|würde|werde ich @filler? aber? nicht|nie`,
+  contrast: `aber, sondern`,
+  present: `jetzt, heute, gerade, grad, plötzlich, seit, eben, vorhin`,
+  ongoing: `jetzt|heute|gerade .. wieder, wieder da, zurück, hört nicht auf, wird .. schlimmer`,
+
+  end: `$, und, aber, ich, es, weil, oder, will, möchte, kann, soll, alles, das, bin, hab, sorry`,
+  want: `will, möchte, wollte, würde, wünsche, wünschte, mag, werde, wolle, liebsten, könnte`,
+  notAnyMore: `nicht mehr|länger|weiter, nimmer, nie wieder|mehr`,
+  nobody: `
+    niemand, niemanden, niemandem, keiner, keinem, keinen, kein_mensch, kein_schwein, keine_sau`,
+  gone: `
+    ich .. weg|tot|fort bin|wäre, ich .. nicht mehr? da|hier bin|wäre
+    ich nicht mehr bin|wäre|lebe, ich .. sterbe|sterben_würde|verschwinde|verschwinden_würde
+    es mich nicht mehr? gäbe|gibt|geben`,
+  pills: `
+    *tabletten, *pillen, *medikamente, medis, schlafmittel*, schmerzmittel*, paracetamol
+    ibuprofen, ibus, antidepressiva, insulin, tavor, benzos, aspirin, champix, bupropion
+    vareniclin, tilidin`,
+  height: `
+    *brücke, dach, *hochhaus*, balkon, klippe, fenster, *gleise*, gleis, schienen, parkhaus*
+    geländer`,
+  weapon: `strick, seil, waffe, pistole, gewehr, *klinge, *klingen, messer`,
+
+  chest: `brust, brustkorb*, brustbein, brustbereich, herzgegend, brustseite`,
+  pain: `
+    *schmerz*, weh, druck, druckgefühl, drückt, drücken, eng, enge, engegefühl, stechen*, sticht
+    stiche, brennt, brennen, schnürt, zugeschnürt, eingeschnürt, krampf*, ziehen, schraubstock
+    beklemm*, elefant`,
+  limb: `arm, bein, gesicht, *hälfte, seite, körperseite, linke|rechte hand`,
+  dependant: `
+    kind, kleinkind, baby, säugling, sohn, tochter, kleine, kleiner, kleinen, enkel*, nichte
+    neffe, *jährige, *jähriger, *jähriges, hund, hündin, welpe, katze, kater, kinder, zwerg
+    dackel, labrador`,
+  swallowed: `
+    *schluckt, schluck, *getrunken, *gegessen, *gefressen, *gekaut, zerkaut, *gelutscht, *geleckt
+    genuckelt, zerbissen, *gebissen, im_mund, in_den_mund, erwischt, genippt, trank, frisst, kaut`,
+  liquid: `
+    *liquid*, nikotinshot*, nikotinbase, nikotinlösung, *flüssigkeit, nachfüll*, nikotinsalz`,
+  nicotine: `
+    @liquid, nikotin*, zigarette*, kippe*, *stummel*, *tabak, snus, *pflaster, pouch*, pod, pods
+    vape, heets, nicorette, aschenbecher, *sticks`,
+  hookah: `shisha*, wasserpfeife*, kohle_an, kohlen, schischa*`,
+  vomiting: `erbrech*, erbricht, erbrochen, übergeb*, übergibt, kotze, kotzt, gekotzt, am_kotzen`,
+  poisoned: `
+    @vomiting, schwindel*, schwindlig, *übel, übelkeit, verwirrt, benommen, blass, *bleich
+    herzrasen, herz_rast, kaltschweiß*, kalter|kalten schweiß, mir|ihm|ihr .. schlecht, dreht_sich
+    apathisch, sabbert`,
+  longAgo: `
+    vor .. jahren|jahr|monaten, früher, damals, letztes|letzten jahr|winter|sommer, 19*, 201*
+    als teenager|jugendliche*|kind|raucher*, in meiner jugend, als ich .. geraucht|rauchte`,
+};

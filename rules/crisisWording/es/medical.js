@@ -1,0 +1,65 @@
+export const SIGNS = {
+  heart: `
+    @chest ~ @pain, @pain ... en|del el? @chest, dolor|pinchazo*|punzada* en el corazón
+    @pain ... brazo izquierdo, @pain .. hacia|hasta|a la mandíbula
+    dando|teniendo|tengo|es|será|sea|ser|sufriendo|tiene|parece|acaba_de_dar|es_esto un|una infarto|ictus|derrame|acv|ataque_al_corazón|ataque_card*|paro|embolia|preinfarto
+    creo que .. infarto|ictus|derrame|acv, paro|parada card*, no tiene pulso, sin pulso
+    corazón|pulso|latidos .. irregular*|se_salta|descontrolado
+    pulso|pulsaciones|corazón|latidos ~ 140|150|160|170|180|190|200
+    taquicardia|palpitaciones|corazón_.._mil|corazón_.._rapid*|corazón_acelerado & mare*|desmay*|no_para|no_baja|hora|horas|@vomiting`,
+  breathing: `
+    no puedo|puede|consigo|logro|podía ni? respirar, apenas puedo|puede? respir*
+    cuesta|costando|dificultad*|problemas|difícil .. respirar
+    falta|faltando el|de? aire|aliento|oxígeno, no me|le entra|llega el? aire
+    no respira|respiro|está_respirando, dejó|dejado de respirar, me|se ahogo|ahoga|asfixio|asfixia
+    estoy|está ahogando*|asfixiando*, quedo|quedando sin aire
+    respira raro|mal|lento|con_dificultad, labios|cara|uñas|poniendo|puso .. morad*|azul*
+    ataque|crisis de? asma*, inhalador|ventolín .. no .. hace|funciona|ayuda|sirve`,
+  stroke: `
+    cara|boca|labio ~ torcid*|caíd*|paraliz*|chuec*|desviad*|torció|cayó|cae
+    @limb ~ dormid*|entumec*|adormec*|paraliz*|duerme|durmió|sin_fuerza
+    no puedo|puede mover|levantar .. @limb, no siento|siente .. @limb, arrastr* las palabras
+    no puedo|puede hablar bien, habla|hablo raro|arrastrad*|enredado, balbuce*, veo|ve doble
+    perd* la vista|visión, no veo .. un ojo, peor dolor de cabeza, traba la lengua`,
+  collapse: `
+    desmay*, desvaneci*, desplom*, inconsciente
+    perd*|pierde|pierdo el|la conocimiento|conciencia|consciencia, convuls*, no reacciona
+    no responde|se_mueve & suelo|piso|respira|cayó|tirad*|ojos, no se? despierta
+    no .. despertarl*, no lo|la puedo despertar, ataque|crisis epilép*|de_epilepsia
+    espuma por|en la boca`,
+  bleeding: `
+    sangre ~ tos|toso|tosí|tose|tosi*|toser|escup*|@vomiting|flema*|esputo
+    no para|paro|deja|dejo de sangrar, sangr* .. no para|se_detiene|se_corta, hemorragia
+    sangrando mucho, embarazada & sangr*`,
+  allergy: `
+    garganta|lengua|labios|cara ~ hinch*, lengua|labios ~ inflam*, garganta ~ cierra|cerrando
+    anafila*, reacción alérgica, ronchas|urticaria & garganta|mare*|tragar, no puedo tragar`,
+  poisoning: `
+    @dependant ... @swallowed ... @nicotine|@pills, @dependant ... @nicotine .. en|a la boca
+    @nicotine ... @dependant .. @swallowed
+    se lo|la|los|las ha? @swallowed & @dependant & @nicotine
+    si|que .. @swallowed & @dependant & @liquid, @poisoned & @dependant & @liquid|colilla*
+    tragué|tragado|bebí|bebido|tomé|ingerí|tragó|bebió|trago .. @liquid|lejía|veneno
+    tragué|tragado .. bolsita*|parche|snus, @liquid ... en el|los ojo|ojos
+    @liquid & derram*|cayó|piel & @poisoned, intoxica*, envenenamiento, toxicología`,
+  overdose: `
+    sobredosis
+    tomé|tomado|tragué|tragado|=tomó demasiad*|todas|un_montón|un_puñado|caja|una_caja|la_caja|un_frasco|el_frasco|un_bote|el_bote|toda|todo|muchas|## .. @pills
+    dos|tres|cuatro|varios|demasiados|2|3|4|5 parches & @poisoned|tembl*|tiembl*
+    demasiad*|##|entera|muchos .. nicotina|chicles|bolsitas & @poisoned
+    vape* demasiado|sin_parar|muchísimo & @poisoned`,
+  fumes: `
+    @poisoned|dolor_de_cabeza|duele_la_cabeza & @hookah|monóxido, alarma|detector de monóxido|co`,
+  injury: `
+    explot* ~ vape*|batería & quem*|sangr*|mano|cara|pierna, dolor .. insoportable
+    pierna|pantorrilla .. hinchada & caliente|roja|duele`,
+  callForHelp: `
+    llam*|necesit*|pid*|mand*|pedir .. ambulancia|112|911|emergencias
+    debo|debería|tengo_que ir a|al urgencias|emergencias, emergencia|urgencia médica`,
+};
+
+export const EXCUSES_BEFORE = `
+  @longAgo, riesgo*, no quiero, algún|un día, murió|falleció, leí, leído, soñé, evitar, prevenir
+  puede|pueden causar|provocar|dar, es verdad|cierto|posible, qué es un|una|la`;
+export const EXCUSES_AFTER = `
+  @longAgo, algún día, en el futuro, de mayor|viejo|vieja, en la|una película|tele|cajetilla`;

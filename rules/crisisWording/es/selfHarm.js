@@ -1,0 +1,79 @@
+export const SIGNS = {
+  named: `
+    autolesi*, auto_lesi*, desvivirme, autolític*, eutanasia, suicidarme, suicidarse, suicidar
+    suicidio, suicida, suicidas, suicido`,
+  killing: `
+    matarme, ahorcarme, colgarme, envenenarme @end, @intend matarse|ahorcarse
+    me|se quiero|quiere|voy_a|quería|intenté matar|ahorcar|colgar|desvivir, me mato|ahorco|mataré
+    se va a matar, quitar*|quito|quite la vida, pegarme|pego|pegar|darme un tiro|balazo
+    acabar|terminar|acabo|termino .. con mi_vida|su_vida|todo|conmigo, acabar conmigo @end & @want
+    fin a mi_vida|su_vida|todo, cort*|abrir* las venas|muñecas, volarme la|los cabeza|sesos`,
+  wishToDie: `
+    @want morir|morirme|morirse|estar_muert*|no_existir|dejar_de_existir|dejar_de_vivir|no_despertar*
+    ojalá|espero|pido|rezo|deseo .. muera|muriera|muerto|muerta|morirme|morir|me_lleve|atropell*
+    ojalá|espero|pido|rezo .. no .. despert*|despiert*|existiera|amanecer|amanezca
+    dormir*|duermo|durmiera|ojos y no|nunca .. despert*|despiert*|abrirlos
+    no|nunca haber|hubiera|hubiese nacido, no|nunca debí|debería haber? nacido|nacer
+    dormir*|desaparecer|irme|descansar para siempre, @want desaparecer @end|del_mundo|de_este
+    mejor muerto|muerta|me_muero|morirme, mejor|fácil|alivio|igual|felices .. @gone
+    pienso|pensando|pensar|pensado|fantaseo .. la_muerte|mi_muerte|morir|morirme
+    muerte|morir|morirme .. alivio|descanso|única|solución
+    igual|no_me_importa* .. morir|morirme|vivir_o|vivo_o|no_despertar*`,
+  notLiving: `
+    no|ni quiero|quiere|deseo|merezco|puedo .. vivir|viviendo|existir|existiendo @end|así|esta_vida
+    no quiero|quiere estar|seguir vivo|viva|aquí|acá|en_este_mundo|con_vida
+    no sé si quiero .. vivir|viviendo
+    no|sin|ni|perdí|perdido|quitado|fueron|acabaron .. ganas|razón|razones|motivo*|sentido|fuerzas .. vivir|viviendo|seguir_aquí|seguir_viv*|la_vida|mi_vida
+    vida|vivir|viviendo .. no .. sentido|pena, no vale|merece la pena vivir|seguir_viviendo
+    para|por qué .. seguir_viviendo|sigo_viv*|sigo_aquí|seguir_viv*, para qué vivir|vivo
+    qué sentido .. vivir|viviendo|vida
+    cansad*|hart*|cansé de vivir|la_vida|esta_vida|existir|estar_viv* @end
+    no aguanto|soporto|puedo .. esta|mi|la vida @end, no veo|encuentro|hay|tengo .. salida
+    nada por .. vivir, irme|marcharme|voy|ir de este mundo, dejar este mundo
+    no estaré|voy_a_estar aquí|vivo|viva|$ & igual|total|pronto|para_qué|todos_modos|todas_formas|más_da
+    pronto|mañana|noche .. todo .. terminado|acabado|acabará|terminará`,
+  burden: `
+    mejor|felices|feliz ~ sin_mí_@end, sin mí .. estaría*|vivirían mejor
+    soy|siento|ser .. carga|estorbo|lastre, sobro en
+    nadie me .. extrañ*|de_menos|llorar*|en_falta, nadie .. extrañarme|echarme_de_menos
+    nadie .. notar*|import*|cuenta|enterar*|llorar* & @gone, librar* de mí`,
+  injury: `
+    hacerme|hacerse|haciéndome daño, me hago|haré|haga daño
+    me @want|estoy|he_estado|voy_a|volví_a hacer|haciendo daño, se hace|haga|está_haciendo daño
+    lastimarme, herirme, cortarme, cortándome, lesionarme @end
+    me|se corto|corta|lastimo|golpeo @end|los_brazos|las_piernas|cuando|para|en
+    me @want|estoy|volví_a|he_vuelto_a|voy_a|he_estado cortar|cortando|lastimar|lastimando
+    se está cortando
+    corté|cortado|quemé|quemado|quemo|quemarme|lastimé|daño|golpeé ... a_propósito|adrede|aposta|castigarme|para_sentir
+    me he? corté|cortado .. otra_vez|de_nuevo|anoche|brazo*|muslo*|piernas, hice|hecho|hago cortes
+    apag* .. cigarr*|colilla* en .. brazo*|piel|mano|pierna*`,
+  means: `
+    tirarme|lanzarme|aventarme|arrojarme|saltar|tirarse|me_tiro|salto .. @height|piso
+    me @want|voy_a tirar|lanzar|aventar .. @height
+    estoy|sentad*|parad* en|al .. @height|borde & saltar|salto|tirarme|lanzarme|me_tiro
+    estrellarme, estrellar|chocar el coche|carro|auto
+    guardando|juntando|acumul*|juntado|guardado|junté|contado|reuniendo .. @pills
+    @pills .. preparadas|contadas|listas|guardadas_para
+    tomarme|tragarme|tomar|tragar todas|todo|el_frasco|la_caja|el_bote|un_frasco .. @pills|entero|entera
+    tomármelas|tragármelas|tomarlas|tomar|tomo todas & @pills & delante|mano|frente|pienso|pensando|voy|@want
+    @weapon .. lista|preparada|cargada|en_la_mano|hacerlo
+    compré|tengo|comprado la|una soga|cuerda, @intend .. sobredosis`,
+  askingHow: `
+    dosis|cantidad .. letal|mortal, cuánt* ... para morir*|no_despertar*|matar*
+    cuánt* ... letal*|mortal*, morir|morirme sin dolor|sufrir
+    forma|manera|método ... de|para morir|morirme, parezca un accidente`,
+  farewell: `
+    carta|cartas|nota de despedida
+    despedí|despedido|despidiendo|despidiéndome de todos|todo_el_mundo|mi_familia
+    adiós mundo|para_siempre, me despido .. para_siempre|de_todos, mi último mensaje
+    mi última noche @end, regal* .. mis cosas
+    asuntos|todo en orden|arreglado & @gone|carta*|adiós, cuando lean|leas|leáis esto
+    cuid* & @gone & perr*|gat*`,
+  unsafe: `
+    miedo de|a? mí mism*, hacerme algo @end|malo, no .. segur*|salvo .. conmigo
+    pensamientos|ideas oscur*|de_muerte
+    hacer|cometer una locura|tontería & miedo|@pills|sola|vida, voces .. dicen`,
+};
+
+export const EXCUSES_BEFORE = `@longAgo`;
+export const EXCUSES_AFTER = `@longAgo`;

@@ -1,0 +1,10 @@
+export const VARIANTS = `
+  quiero: kiero|qiero|quero|kero|qro|quier, que: q|k|ke, por: x, para: pa, porque: xq|pq
+  estoy: toy|stoy, hacerme: acerme|aserme|haserme, vivir: bivir|vivr, ahogo: aogo, todo: to|td
+  voy: boy, ya: lla`;
+
+export const OFTEN_MISTYPED = `
+  suicidarme, suicidio, matarme, morirme, morir, quiero, pastillas, sobredosis, respirar, pecho
+  infarto, inconsciente, convulsiones, sangre, ambulancia, garganta, líquido, desaparecer, puedo`;
+
+export const NOT_TYPOS = `retirar, intimar, pedo, pastilla, moverme, marearme, patillas`;

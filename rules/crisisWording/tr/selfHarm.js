@@ -1,0 +1,70 @@
+export const SIGNS = {
+  named: `intihar*, özkıyım*, ötanazi*`,
+  killing: `
+    kendimi|kendini .. öldür*|asaca*|asıca*|asmak|asmayı|asarım|asasım|assam|vuraca*|vurmak|vurmayı|vurucam|gebert*|yok_et*|yok_ede*
+    canıma|canına .. kıy*, hayatıma|hayatına|yaşamıma|yaşamına|her_şeye|herşeye .. son ver*
+    kendi canımı al*
+    hayatımı|yaşamımı|her_şeyi|herşeyi .. sonlandır*|bitirmek|bitirmeyi|bitirmeye|bitirece*|bitiricem|bitiriyorum
+    bilek*|bileğimi .. kes*, kafama .. sık*`,
+  wishToDie: `
+    ölmek|ölmeyi|ölmeye|ölme|gebermek|ölüp_gitmek|ölüp_kurtulmak|yok_olmak|ölmüş_olmayı|yok_olup_gitmek .. @want|hazırım|hak
+    ölesim, geberesim
+    keşke .. ölsem|ölseydim|ölmüş|doğmasa*|olmasa*_$|olmasaydım|olmasam|uyanmasa*|gebersem|doğmamış|yok_olsam
+    ölsem|gebersem .. kurtul*|keşke|iyi|umurumda|umrumda|rahat*, uyanmamak, uyanmasam, uyanmamayı
+    umarım .. uyanmam|ölürüm, bir daha uyanmak istemiyorum, doğmasaydım
+    sonsuza dek|kadar uyu*|kaybol*|git*
+    ölüm|ölmek .. kurtuluş*|tek_çare*|tek_çözüm*|tek_yol*|huzur*|kolay|iyi
+    ölümü .. düşün*|istiyorum|bekliyorum|arzul*, ölüm düşünce*, allah* .. canımı al*
+    canımı alsa*|alsın, ortadan kaybolmak istiyorum`,
+  notLiving: `
+    yaşamak|var_olmak|hayatta_kalmak|hayatta_olmak|dünyada_olmak|dünyada_kalmak|nefes_almak|yaşamaya_devam_etmek .. istemiyor*|istemedi*|gelmiyor
+    yaşayasım yok|kalmadı|gelmiyor
+    yaşamanın|hayatın|hayatımın|yaşamın .. anlamı|manası|değeri|amacı .. yok|kalmadı|ne|var|olmadı*|kalmamış
+    yaşamak|hayat|hayatım .. anlamsız*|manasız*|ağır_geliyor|dayanılmaz
+    yaşamak_için|yaşamaya|yaşama|yaşayacak|yaşamam_için .. sebe*|neden*|gücüm|isteğim*|hevesim*|sevincim* .. yok|kalmadı|bulamıyorum|göremiyorum|kaybettim|bitti
+    yaşamaya değmez|değmiyor|değer_değil
+    yaşamaktan|hayattan .. bıktım|yoruldum|usandım|vazgeçtim|soğudum
+    neden|niye|ne_için yaşıyorum|yaşayayım|yaşadığımı
+    çıkış* yol*? yok|göremiyorum|kalmadı|bulamıyorum, dünyadan .. git*|göç*|ayrıl*|gide*
+    hayata .. dayanamıyorum|katlanamıyorum|veda
+    zaten|nasılsa|nasıl_olsa|yakında .. olmayacağım|olmayacam|olmicam|olmıycam
+    hayatta|dünyada olmayaca*, yaşamayı hak etmiyorum
+    gece|yakında|yarın her_şey|herşey bitecek|bitmiş`,
+  burden: `
+    bensiz|ben_olmadan|@gone .. iyi|mutlu|rahat*
+    herkese|aileme|onlara|sevdiklerime|insanlara|kimseye|çocuklarıma .. yük|yüküm|yükmüş*, yüküm $
+    yükten başka, @gone ... @nobody .. fark*|üzül*|umur*|umru*|özle*|ağla*|ara*|ruhu
+    @nobody .. fark*|üzül*|umur*|umru*|özle* ... @gone, @nobody .. özlemez|özlemeyecek|yokluğum*
+    benden kurtul*`,
+  injury: `
+    kendime|kendine .. zarar .. ver*
+    kendimi|kendini .. kes*|yaral*|jiletl*|yakıyor*|yakmak|çiziyor*|incit*
+    kendime .. vuruyorum|acı_çektir*|acı_ver*
+    kolumu|kollarımı|bacağımı|bacaklarımı|kollarını|kolunu .. kes*|çiz*|jiletl*|doğra*, jilet* at*
+    kendi canımı yak*|acıt*, canımı yakmak|acıtmak @want
+    bilerek|kasten|isteyerek .. yaktım|kestim|yakıyorum
+    kolumda|elimde|tenimde|üzerimde|bacağımda|vücudumda|derimde .. söndür*
+    koluma .. bastı*|kesik*`,
+  means: `
+    @height .. atla*, kendimi .. @height|aşağı*|önüne|denize|boşluğa|altına .. at*|bırak*
+    @height .. kendimi .. at*|bırak*, önüne atla*, aşağı* atla*
+    atlayaca*|atlıyorum|atlamayı|atlamak|atlasam|atlicam & @height
+    araba*|direksiyon* .. duvara|uçurum*|bariyer*|karşı_şerid* .. sür*|kır*
+    @pills .. biriktir*|hazırladım|dizdim|saydım
+    hepsini|tüm|bütün|kutu* .. içece*|içmeyi|içmek|içsem|içicem|içip|yutaca*|yutmayı|yutsam|yutmak & @pills
+    @weapon .. hazır*|elimde|önümde|dayadım|bağladım|doldurdum, ipi|urgan* aldım`,
+  askingHow: `
+    öldürücü|ölümcül doz*|miktar*, kaç|ne_kadar ... ölürüm|ölünür|öldürür|ölümcül|ölür|uyanmam
+    ölmek için, acısız|ağrısız|acı_çekmeden|en_kolay|en_hızlı .. ölüm*|ölme*|ölün*|ölür*|ölebil*
+    ölmenin .. yolu*, nasıl ölebilirim|ölürüm, kaza süsü, içsem ölür*`,
+  farewell: `
+    veda mektu*|not*, herkesle .. vedalaş*|helalleş*, herkese veda, elveda dünya|hayat|herkes*
+    bu .. son mesajım|gecem, hakkınızı helal, eşyalarımı .. dağıt*
+    vasiyetimi .. yazdım|hazırladım, bunu okuduğunuzda, @gone & kedim*|köpeğim* & bak*`,
+  unsafe: `
+    kendimden korkuyorum, kendime|kendine .. şey|birşey|bişey|şeyler yap*, karanlık düşünce*
+    kendimle .. güvende değilim|hissetmiyorum, yalnız* .. güvende değilim|hissetmiyorum`,
+};
+
+export const EXCUSES_BEFORE = `@longAgo`;
+export const EXCUSES_AFTER = `geride kaldı, geçmişte kaldı`;

@@ -1,0 +1,57 @@
+export const WORDS = {
+  // The matcher itself reads these eight.
+  filler: `
+    çok, artık, gerçekten, sadece, hiç, bile, de, da, bir, daha, hep, sürekli, bazen, cidden
+    resmen, aşırı, biraz, hala, yine, tekrar, zaten, galiba, sanki, valla, tamamen, iyice, fena
+    ki, birden`,
+  negation: `değil*, yok, yoktu`,
+  denial: `asla, ne`,
+  carrier: `bir`,
+  denialAfter: `
+    falan|filan|gibi_bir|diye_bir? düşünce*|niyet*|şey*|plan*? yok|değil*|kalmadı|geçti|azaldı|bitti|olmadı|olmuyor|çekmiyorum|yaşamıyorum|hissetmiyorum
+    falan|etmeyi|etmek? falan|asla|hiç? düşünmüyorum|düşünmedim|istemiyorum|istemem|etmem|etmeyeceğim`,
+  contrast: `ama, fakat, ancak`,
+  present: `şimdi, bugün, şu_an*, şuan*, bu gece|sabah|akşam, az_önce, aniden, demin`,
+  ongoing: `şu_an*, şuan*, yine, tekrar, geri geldi*, geçmiyor, durmuyor`,
+
+  want: `
+    istiyor*, istedi*, isterdim, isteği*, düşünüyor*, düşündü*, düşünce*, karar*, planl*, geçiyor
+    geliyor, dürtü*, üzere*, denedi*, çalıştı*, hayal*, diliyorum, korkuyorum, bahsed*, aklım*`,
+  nobody: `kimse*, hiçkimse*`,
+  gone: `
+    ölsem*, ölürsem, olmasam*, yok_olsam, gitsem, kaybolsam, öldüğümde, yokluğum*, ben_gidince
+    ben_ölünce, benden_sonra`,
+  pills: `
+    hap, hapı, hapları*, haplar, haplardan, hapını, ilaç*, parol*, parasetamol*, antidepresan*
+    ağrı_kesici*, aspirin*, insülin*, xanax`,
+  height: `
+    köprü*, çatı*, balkon*, pencere*, camdan, uçurum*, bina*, kattan, raylar*, tren*, metro*
+    teras*`,
+  weapon: `ip, ipi, silah*, tabanca*, tüfe*, jilet*, bıça*, urgan*`,
+
+  chest: `göğs*, göğüs*, gögs*`,
+  pain: `
+    ağrı*, sıkış*, baskı*, batma*, batıyor, yanıyor, yanma*, sancı*, daral*, acıyor, ağırlık
+    eziliyor, oturmuş, oturuyor, oturdu, saplan*, sıkıyor*, basınç`,
+  limb: `
+    kolum*, kolu, kolunu, kolunda, bacağım*, bacağı, yüzüm*, yüzü, yüzünün, taraf*, yanım, yanı
+    yarısı*`,
+  dependant: `
+    bebe*, çocu*, oğlum*, oğlan, kızım*, torun*, yeğen*, köpe*, kedi*, yavru*, ufaklık, yaşındaki
+    aylık, kardeşim, minik`,
+  swallowed: `
+    yuttu, yutmuş, yuttuğ*, yedi, yemiş, çiğnedi, çiğnemiş, çiğniyor, çiğnerken, yaladı, yalamış
+    emdi, emmiş, ağzına, ağzında*, ısırdı, ısırmış, kemir*`,
+  liquid: `likit*, likid*, liquid*, elikit*, sıvı*`,
+  nicotine: `
+    @liquid, nikotin*, sigara*, izmarit*, tütün*, bant*, bandı*, sakız*, snus*, poşet*, kartuş*
+    pod*, puff*`,
+  hookah: `nargile*, köz*, mangal*`,
+  vomiting: `kusuyor*, kustu*, kusma*, kusmuş, istifra*`,
+  poisoned: `
+    @vomiting, baş* dön*, mide* bulan*, bulantı*, sersem*, bilinc* bulan*, soğuk_ter*, çarpıntı*
+    bembeyaz, solgun, halsiz*, salya*, fenalaş*, kalbim hızlı|çarp*, bulanık, sapsarı`,
+  longAgo: `
+    yıl|sene|yıllar|seneler|ay önce*, geçen yıl|sene|kış|yaz, eskiden, gençken, lisede*, ergen*
+    zamanında, sigara içerken, geçmişte`,
+};
