@@ -1,4 +1,4 @@
-import { DAY_MINUTES, DAY_MS, MINUTE_MS } from "./time.js";
+import { DAY_MINUTES, MINUTE_MS } from "./time.js";
 
 export const LIFE_MINUTES_PER_UNIT = 11;
 export const SLIPS_THAT_EMPTY_SAVINGS = 10;
@@ -22,7 +22,7 @@ export function measureProgress({ quitAt, slipTimes, costPerDay, dailyUnits }, n
     money: (costPerDay * moneyMinutes * tenthsKept) / (DAY_MINUTES * SLIPS_THAT_EMPTY_SAVINGS),
     moneyMinutes,
     moneyShare: tenthsKept / SLIPS_THAT_EMPTY_SAVINGS,
-    ringFill: (Math.max(0, now - since) % DAY_MS) / DAY_MS,
+    ringFill: (minutes % DAY_MINUTES) / DAY_MINUTES,
     since,
     slipCount: slips.length,
   };
