@@ -1,0 +1,69 @@
+import X from "lucide-react-native/icons/x";
+import { use } from "react";
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { CoveredContext } from "../../context/CoveredContext";
+import { useStyles } from "../../context/ThemeContext";
+import { t } from "../../locales";
+import { column, radius, space } from "../../src/design";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+/**
+ * A dialog at the foot of the screen, open for as long as it is rendered. iOS presents one modal
+ * at a time, so a flow of several steps keeps one Sheet and changes what is in it.
+ */
+export function Sheet({ children, onClose, title }) {
+  const styles = useStyles(buildStyles);
+  const insets = useSafeAreaInsets();
+  const covered = use(CoveredContext);
+  return (
+    <Modal
+      aria-label={title}
+      navigationBarTranslucent
+      onRequestClose={() => onClose()}
+      statusBarTranslucent
+      transparent
+      visible={!covered}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
+        <View
+          onResponderRelease={() => onClose()}
+          onStartShouldSetResponder={() => true}
+          style={styles.outside}
+        />
+        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            <View style={styles.heading}>
+              <Text heading={2} style={styles.title} variant="figure">
+                {title}
+              </Text>
+              <IconButton icon={X} label={t("common.close")} onPress={onClose} />
+            </View>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+function buildStyles(colors) {
+  return StyleSheet.create({
+    content: { gap: space.md, padding: space.lg },
+    heading: { alignItems: "center", flexDirection: "row", gap: space.md },
+    outside: { flexGrow: 1, minHeight: space.xl },
+    scrim: { backgroundColor: colors.scrim, flex: 1 },
+    sheet: {
+      ...column,
+      backgroundColor: colors.page,
+      borderColor: colors.hairline,
+      borderTopLeftRadius: radius.sheet,
+      borderTopRightRadius: radius.sheet,
+      borderTopWidth: 1,
+      flexShrink: 1,
+      paddingHorizontal: 0,
+    },
+    title: { flex: 1 },
+  });
+}

@@ -1,0 +1,37 @@
+export const quit = {
+  title: "When will you stop?",
+  subtitle: "Now, or on a day you can get ready for.",
+  when: "Quit date",
+  today: "Today",
+  todayDetail: "Your ring starts this minute",
+  later: "A later day",
+  laterDetail: "Within the next 30 days",
+  usageTitle: "What you're leaving behind",
+  units: {
+    any: "Times a day, all together",
+    cigarette: "Cigarettes a day",
+    heated: "Sticks a day",
+    hookah: "Sessions a day",
+    vape: "Vaping sessions a day",
+  },
+  unitsHint: {
+    any: "On an ordinary day.",
+    vape: "About 15 puffs or ten minutes is one session.",
+  },
+  cost: "Cost per day",
+  costHint: "That is %{day} a day, or about %{year} a year.",
+  currency: "Currency",
+  currencySearch: "Search by name or code",
+  currencyNone: "No currency matches that. Try its three letters, such as EUR.",
+  faults: {
+    notPrice: "Enter an amount, such as %{example}.",
+    notWhole: "Enter a whole number, such as 12.",
+    priceTooHigh: "That amount is more than we can count. Check it for an extra digit.",
+    unitsOutOfRange: "Enter a number from 1 to %{most}.",
+  },
+  medicinesTitle: "If you take regular medicines",
+  medicines:
+    "Tell your doctor or pharmacist that you are stopping, because some doses may need to change. With clozapine, olanzapine, theophylline or warfarin, contact them today. Don't change a dose yourself.",
+  checkFields: "One of the numbers above needs another look.",
+  begin: "Begin",
+};

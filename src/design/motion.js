@@ -1,0 +1,1 @@
+export const motion = { pageFadeMs: 150, pressScale: 0.98, ringSweepMs: 900 };

@@ -1,0 +1,11 @@
+export const space = {
+  xs: 4,
+  sm: 8,
+  md: 12,
+  base: 16,
+  lg: 20,
+  xl: 24,
+  xxl: 32,
+  huge: 40,
+  vast: 48,
+};
