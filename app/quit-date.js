@@ -1,0 +1,28 @@
+import { Doorways } from "../components/onboarding";
+import { CostFields, MedicinesNote, UnitsField, WhenToStop } from "../components/quit";
+import { Block, Button, ErrorText, PageHeader, Screen } from "../components/ui";
+import { useQuitDate } from "../hooks/useQuitDate";
+import { t } from "../locales";
+
+export default function QuitDateScreen() {
+  const { begin, cost, currency, products, setCurrency, units, when } = useQuitDate();
+  return (
+    <Screen
+      footer={
+        <>
+          <ErrorText>{begin.error}</ErrorText>
+          <Button busy={begin.busy} label={t("quit.begin")} onPress={begin.run} />
+        </>
+      }
+    >
+      <Doorways />
+      <PageHeader subtitle={t("quit.subtitle")} title={t("quit.title")} />
+      <WhenToStop {...when} />
+      <MedicinesNote />
+      <Block title={t("quit.usageTitle")}>
+        <UnitsField products={products} units={units} />
+        <CostFields cost={cost} currency={currency} onCurrencyChange={setCurrency} />
+      </Block>
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { HelplineButton } from "./HelplineButton";
+export { HelplineCard } from "./HelplineCard";

@@ -1,0 +1,3 @@
+export { Doorways } from "./Doorways";
+export { NotAdviceLine } from "./NotAdviceLine";
+export { WelcomeIntro } from "./WelcomeIntro";

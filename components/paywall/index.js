@@ -1,0 +1,3 @@
+export { Benefits } from "./Benefits";
+export { PaywallLinks } from "./PaywallLinks";
+export { PlanChoice } from "./PlanChoice";

@@ -1,0 +1,4 @@
+export { CostFields } from "./CostFields";
+export { MedicinesNote } from "./MedicinesNote";
+export { UnitsField } from "./UnitsField";
+export { WhenToStop } from "./WhenToStop";

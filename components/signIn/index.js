@@ -1,0 +1,2 @@
+export { AddressStep } from "./AddressStep";
+export { CodeStep } from "./CodeStep";

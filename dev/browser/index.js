@@ -1,0 +1,18 @@
+import { passkeys } from "../../device/passkeys";
+import { localPush } from "../localPush";
+import { browserRecordings } from "./recordings";
+
+const TOKEN_KEY = "leeward-dev:token";
+
+export const browserServices = {
+  openSystemSettings: async () =>
+    window.alert("In a browser, permissions are in the site settings beside the address."),
+  passkeys,
+  push: localPush,
+  recordings: browserRecordings,
+  sessionToken: {
+    clear: async () => localStorage.removeItem(TOKEN_KEY),
+    read: async () => localStorage.getItem(TOKEN_KEY),
+    write: async (text) => localStorage.setItem(TOKEN_KEY, text),
+  },
+};
