@@ -2,6 +2,7 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 import { MINUTE_MS, SECOND_MS } from "@leeward/rules/time";
 import { trackLiveReplies } from "./coach/liveReplies.js";
+import { openCoachSockets } from "./coach/sockets.js";
 import { openDatabase } from "./db/database.js";
 import { sweepExpired } from "./db/sweep.js";
 import { createApp } from "./http/app.js";
@@ -36,6 +37,7 @@ export async function startServer({ middleware = [], services, settings }) {
     { keepAliveTimeout: KEEP_ALIVE_MS },
     createApp(ROUTES, context, middleware),
   );
+  const sockets = openCoachSockets(server, context);
   await once(server.listen(settings.port, settings.host), "listening");
 
   function sweep() {
@@ -53,8 +55,11 @@ export async function startServer({ middleware = [], services, settings }) {
       response.setHeader("Connection", "close"),
     );
     const idleCheck = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_MS);
-    const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
-    await Promise.all([once(server.close(), "close")]);
+    const deadline = setTimeout(() => {
+      server.closeAllConnections();
+      replies.stopAll();
+    }, DRAIN_MS);
+    await Promise.all([once(server.close(), "close"), sockets.drain()]);
     clearInterval(idleCheck);
     clearTimeout(deadline);
     replies.close();

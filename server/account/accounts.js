@@ -1,4 +1,16 @@
+import { eq } from "drizzle-orm";
+import { inTransaction } from "../db/database.js";
 import { coachStates, profiles, users } from "../db/schema/index.js";
+import { given, prepared } from "../db/statements.js";
+import { ApiError } from "../http/errors.js";
+
+const lockUser = prepared("lock_user", (db) =>
+  db
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, given("userId")))
+    .for("no key update"),
+);
 
 export async function findOrCreateUser(tx, email) {
   const [user] = await tx
@@ -14,4 +26,22 @@ export async function findOrCreateUser(tx, email) {
 
 export function describeAccount({ authSubject, id, staff }) {
   return { email: authSubject, id, staff };
+}
+
+/**
+ * A transaction that takes its turn among this user's, in any process. Deleting the account starts
+ * at the same row, so the two cannot deadlock.
+ */
+export function withUserLocked(db, userId, work) {
+  return inTransaction(db, async (tx) => {
+    const [user] = await lockUser(tx, { userId });
+    ownRow(user);
+    return work(tx);
+  });
+}
+
+/** A row that every account has. It is missing if the account was deleted during this call. */
+export function ownRow(row) {
+  if (!row) throw new ApiError("unauthorized");
+  return row;
 }

@@ -1,8 +1,8 @@
 import { eq, sql } from "drizzle-orm";
 import { z } from "zod";
-import { inTransaction } from "../db/database.js";
 import { entitlements } from "../db/schema/index.js";
 import { ApiError, throwUnavailable } from "../http/errors.js";
+import { withUserLocked } from "./accounts.js";
 
 const purchaseInput = z.object({ receipt: z.string().min(1) });
 
@@ -33,7 +33,7 @@ async function redeem({ body, caller }, { db, limit, receipts }) {
   const { expiresAt, originalTransactionId, plan, status } = checked;
   const purchase = { expiresAt, originalTransactionId, plan, status };
   return describeEntitlement(
-    await inTransaction(db, (tx) => movePurchase(tx, purchase, caller.userId)),
+    await withUserLocked(db, caller.userId, (tx) => movePurchase(tx, purchase, caller.userId)),
   );
 }
 
@@ -43,11 +43,7 @@ async function movePurchase(tx, purchase, userId) {
   await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${originalTransactionId}))`);
 
   // The receipt of some older subscription must not end the one that is running.
-  const [held] = await tx
-    .select()
-    .from(entitlements)
-    .where(eq(entitlements.userId, userId))
-    .for("update");
+  const [held] = await tx.select().from(entitlements).where(eq(entitlements.userId, userId));
   const holdsAnother = held && held.originalTransactionId !== originalTransactionId;
   if (holdsAnother && isLive(held) && !isLive(purchase)) return held;
 

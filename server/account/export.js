@@ -13,7 +13,7 @@ const SECTIONS = {
   bars: { fields: ["createdAt", "postId"], owner: "authorId" },
   blocks: { fields: ["createdAt", "id", "postId", "authorName"], owner: "blockerId" },
   coachMessages: {
-    fields: ["createdAt", "id", "role", "text", "replyTo", "crisis", "interrupted"],
+    fields: ["createdAt", "id", "exchange", "role", "text", "crisis", "interrupted"],
   },
   coachStates: { fields: ["day", "timezone", "used"] },
   decisions: { fields: ["createdAt", "postId", "decision", "reason"], owner: "moderatorId" },
@@ -63,7 +63,7 @@ async function readEverything(tx, userId) {
       .select(columnsOf(table, fields))
       .from(table)
       .where(eq(table[owner], userId))
-      .orderBy(asc(table.position ?? table[fields[0]]));
+      .orderBy(asc(table[fields[0]]));
   }
   return everything;
 }

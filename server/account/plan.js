@@ -3,10 +3,9 @@ import { MAX_GOAL_PRICE, MAX_QUIT_REASONS, TEXT_LIMITS } from "@leeward/rules/li
 import { mergePlan } from "@leeward/rules/plan";
 import { eq } from "drizzle-orm";
 import { z } from "zod";
-import { ownRow } from "../auth/access.js";
-import { inTransaction } from "../db/database.js";
 import { profiles } from "../db/schema/index.js";
 import { nullableText, requiredText } from "../http/fields.js";
+import { withUserLocked } from "./accounts.js";
 import { findUserWithProfile } from "./profile.js";
 
 const changes = z
@@ -33,16 +32,11 @@ async function showPlan({ caller }, { db }) {
   return profile.plan;
 }
 
-function changePlan({ body, caller }, { db }) {
-  const own = eq(profiles.userId, caller.userId);
-  return inTransaction(db, async (tx) => {
-    const [stored] = await tx
-      .select({ plan: profiles.plan })
-      .from(profiles)
-      .where(own)
-      .for("update");
-    const plan = mergePlan(ownRow(stored).plan, body);
-    await tx.update(profiles).set({ plan }).where(own);
+function changePlan({ body, caller: { userId } }, { db }) {
+  return withUserLocked(db, userId, async (tx) => {
+    const { profile } = await findUserWithProfile(tx, userId);
+    const plan = mergePlan(profile.plan, body);
+    await tx.update(profiles).set({ plan }).where(eq(profiles.userId, userId));
     return plan;
   });
 }

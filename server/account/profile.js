@@ -2,11 +2,10 @@ import { PRODUCTS } from "@leeward/rules/choices";
 import { MAX_COST_PER_DAY, MAX_DAILY_UNITS, TEXT_LIMITS } from "@leeward/rules/limits";
 import { eq } from "drizzle-orm";
 import { z } from "zod";
-import { ownRow } from "../auth/access.js";
-import { inTransaction } from "../db/database.js";
 import { profiles, users } from "../db/schema/index.js";
 import { given, prepared } from "../db/statements.js";
 import { instant, nullableText, parsedBy } from "../http/fields.js";
+import { ownRow, withUserLocked } from "./accounts.js";
 
 const changes = z
   .object({
@@ -49,7 +48,7 @@ async function showProfile({ caller }, { db }) {
 
 function changeProfile({ body, caller: { userId } }, { db }) {
   const { currency, locale, timezone, ...quitting } = body;
-  return inTransaction(db, async (tx) => {
+  return withUserLocked(db, userId, async (tx) => {
     if (currency || locale || timezone) {
       await tx.update(users).set({ currency, locale, timezone }).where(eq(users.id, userId));
     }

@@ -20,9 +20,3 @@ export async function admit(db, token, access) {
 export function bearerTokenOf(request) {
   return request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
 }
-
-/** The row that every account has. It is missing if the account was deleted during this call. */
-export function ownRow(row) {
-  if (!row) throw new ApiError("unauthorized");
-  return row;
-}

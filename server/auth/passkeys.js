@@ -6,10 +6,10 @@ import {
 } from "@simplewebauthn/server";
 import { and, asc, eq, sql } from "drizzle-orm";
 import { z } from "zod";
+import { ownRow } from "../account/accounts.js";
 import { passkeys, users } from "../db/schema/index.js";
 import { columnsOf } from "../db/statements.js";
 import { byId } from "../http/fields.js";
-import { ownRow } from "./access.js";
 import {
   CHALLENGE_MS,
   refusePasskey,

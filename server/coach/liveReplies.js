@@ -36,6 +36,9 @@ export function trackLiveReplies(db, log) {
       return () => live.delete(reply);
     },
     close: () => clearInterval(timer),
+    stopAll() {
+      for (const reply of live) reply.stop();
+    },
     stopFor(userId) {
       for (const reply of live) if (reply.userId === userId) reply.stop();
     },

@@ -1,8 +1,7 @@
 import { and, eq, gt, lte } from "drizzle-orm";
-import { describeAccount } from "../account/accounts.js";
+import { describeAccount, ownRow } from "../account/accounts.js";
 import { describeEntitlement } from "../account/entitlement.js";
 import { describeProfile } from "../account/profile.js";
-import { ownRow } from "../auth/access.js";
 import { users } from "../db/schema/index.js";
 import { given, prepared } from "../db/statements.js";
 import { encodeCursor } from "../http/paging.js";

@@ -57,7 +57,6 @@ function codeOf(error) {
 
 function codeOfQueryFault(fault) {
   if (!(fault instanceof pg.DatabaseError) || PASSING_FAULT.test(fault.code)) return "unavailable";
-  if (fault.code !== FOREIGN_KEY_VIOLATION) return "internal";
-  // Handlers lock any other row that they refer to, so the caller's account has just been deleted.
-  return "unauthorized";
+  // The account or the post that the write refers to was deleted during this call.
+  return fault.code === FOREIGN_KEY_VIOLATION ? "not_found" : "internal";
 }

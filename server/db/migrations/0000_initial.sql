@@ -91,16 +91,14 @@ CREATE TABLE "sign_in_codes" (
 CREATE TABLE "coach_messages" (
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
-	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "coach_messages_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"exchange" integer NOT NULL,
 	"role" "coach_role" NOT NULL,
 	"text" text NOT NULL,
-	"reply_to" uuid,
 	"crisis" "crisis_kind",
 	"interrupted" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "coach_messages_pkey" PRIMARY KEY("user_id","id"),
-	CONSTRAINT "coach_messages_one_reply" UNIQUE("user_id","reply_to"),
-	CONSTRAINT "coach_messages_reply" CHECK (("coach_messages"."role" = 'coach') = ("coach_messages"."reply_to" is not null))
+	CONSTRAINT "coach_messages_order" UNIQUE("user_id","exchange","role")
 );
 --> statement-breakpoint
 CREATE TABLE "coach_states" (
@@ -273,7 +271,6 @@ CREATE INDEX "passkey_challenges_user" ON "passkey_challenges" USING btree ("use
 CREATE INDEX "passkeys_user" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expiry" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
-CREATE INDEX "coach_messages_order" ON "coach_messages" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "bars_order" ON "bars" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "bars_post" ON "bars" USING btree ("post_id");--> statement-breakpoint
 CREATE INDEX "bars_moderator" ON "bars" USING btree ("moderator_id");--> statement-breakpoint

@@ -1,10 +1,9 @@
 import { sql } from "drizzle-orm";
 import {
-  bigint,
   boolean,
   check,
   date,
-  index,
+  integer,
   pgEnum,
   pgTable,
   primaryKey,
@@ -24,20 +23,17 @@ export const coachMessages = pgTable(
   {
     id: uuid().notNull().defaultRandom(),
     userId: owner(),
-    position: bigint({ mode: "number" }).generatedAlwaysAsIdentity(),
+    // Numbers a user's messages from 1. A reply shares the number of the message that it answers.
+    exchange: integer().notNull(),
     role: coachRole().notNull(),
     text: text().notNull(),
-    // The id of the user's message that a coach's message answers.
-    replyTo: uuid(),
     crisis: crisisKind(),
     interrupted: boolean().notNull().default(false),
     createdAt: creationTime(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id], name: "coach_messages_pkey" }),
-    unique("coach_messages_one_reply").on(table.userId, table.replyTo),
-    index("coach_messages_order").on(table.userId, table.position),
-    check("coach_messages_reply", sql`(${table.role} = 'coach') = (${table.replyTo} is not null)`),
+    unique("coach_messages_order").on(table.userId, table.exchange, table.role),
   ],
 );
 

@@ -1,0 +1,72 @@
+import { after, beforeEach } from "node:test";
+import { dropDatabase } from "../../../dev/server/database.js";
+import { createInbox, serveInbox } from "../../../dev/server/inbox.js";
+import { createPushRecorder } from "../../../dev/server/pushRecorder.js";
+import { devReceipts } from "../../../dev/server/receipts.js";
+import { readDevSettings } from "../../../dev/server/settings.js";
+import { migrateDatabase } from "../../db/migrate.js";
+import { startServer } from "../../start.js";
+import { createClient, signIn } from "./client.js";
+import { createScratchDatabase } from "./scratchDatabase.js";
+import { createScriptedModel } from "./scriptedModel.js";
+
+/** A server in this process, on a scratch database, for the tests of one file. */
+export async function startTestServer(variables) {
+  const databaseUrl = await createScratchDatabase();
+  await migrateDatabase(databaseUrl);
+
+  const services = {
+    mail: createInbox(),
+    model: createScriptedModel(),
+    push: createPushRecorder(),
+    receipts: devReceipts,
+  };
+  const settings = readDevSettings({
+    DATABASE_URL: databaseUrl,
+    LOG_LEVEL: "silent",
+    PORT: "0",
+    ...variables,
+  });
+  const { db, port, stop } = await startServer({
+    middleware: [serveInbox(services.mail)],
+    services,
+    settings,
+  });
+  const url = `http://127.0.0.1:${port}`;
+
+  beforeEach(() => services.model.reset());
+  after(async () => {
+    await stop();
+    await dropDatabase(databaseUrl);
+  });
+
+  async function query(text, ...values) {
+    return (await db.$client.query(text, values)).rows;
+  }
+
+  async function newModerator() {
+    const moderator = await signIn(url);
+    await query("update users set staff = true where id = $1", moderator.id);
+    return moderator;
+  }
+
+  function endSubscription({ id }) {
+    return query(
+      "update entitlements set expires_at = now() - interval '1 second' where user_id = $1",
+      id,
+    );
+  }
+
+  const { origin } = settings.passkeys;
+  return {
+    ...services,
+    databaseUrl,
+    db,
+    endSubscription,
+    newModerator,
+    origin,
+    query,
+    url,
+    visitor: createClient(url),
+  };
+}
