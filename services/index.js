@@ -4,11 +4,24 @@
  */
 const INTERFACES = {
   billing: { methods: ["getEntitlement", "getPlans", "purchase", "restore"], optional: true },
+  lock: { methods: ["authenticate", "isAvailable"] },
   passkeys: { methods: ["create", "get", "isSupported"], optional: true },
   push: {
     methods: ["cancel", "getPermission", "onOpen", "register", "requestPermission", "schedule"],
   },
+  recordings: {
+    methods: [
+      "getPermission",
+      "keepOnly",
+      "locate",
+      "recordAudio",
+      "recordVideo",
+      "remove",
+      "requestPermission",
+    ],
+  },
   sessionToken: { methods: ["clear", "read", "write"] },
+  sharing: { methods: ["discardCopies", "shareJson"] },
 };
 
 export function defineServices(services) {

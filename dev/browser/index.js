@@ -1,10 +1,13 @@
 import { passkeys } from "../../device/passkeys";
 import { localPush } from "../localPush";
+import { browserLock } from "./lock";
 import { browserRecordings } from "./recordings";
+import { browserSharing } from "./sharing";
 
 const TOKEN_KEY = "leeward-dev:token";
 
 export const browserServices = {
+  lock: browserLock,
   openSystemSettings: async () =>
     window.alert("In a browser, permissions are in the site settings beside the address."),
   passkeys,
@@ -15,4 +18,5 @@ export const browserServices = {
     read: async () => localStorage.getItem(TOKEN_KEY),
     write: async (text) => localStorage.setItem(TOKEN_KEY, text),
   },
+  sharing: browserSharing,
 };
