@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
 
 import layout from "../constants/recordings.json";
+import { readTake } from "../services/takes";
 
 // Where expo-audio (on iOS, on Android) and expo-image-picker write, inside the cache.
 const SCRATCH_FOLDERS = ["ExpoAudio", "Audio", "ImagePicker"];
@@ -27,14 +28,12 @@ export function clearScratch() {
   [...originals, ...copies].forEach(deleteIfThere);
 }
 
-/** Moves a fresh recording into the account's folder, and gives its name there. */
-export async function adoptFile(accountId, uri) {
+export async function adoptFile(accountId, uri, fileName) {
   const file = new File(uri);
   if (!file.size) throw new Error("The recorder wrote nothing");
   const folder = accountFolder(accountId);
   folder.create({ idempotent: true, intermediates: true });
-  await file.move(new File(folder, file.name));
-  return file.name;
+  await file.move(new File(folder, fileName));
 }
 
 export async function locate(accountId, fileName) {
@@ -47,12 +46,12 @@ export async function remove(accountId, fileName) {
   deleteIfThere(new File(accountFolder(accountId), fileName));
 }
 
-export async function keepOnly(accountId, fileNames) {
-  const folder = accountFolder(accountId);
-  const unwanted =
-    fileNames.length === 0
-      ? [folder]
-      : entriesOf(folder).filter((file) => !fileNames.includes(file.name));
-  unwanted.forEach(deleteIfThere);
+export async function removeAll(accountId) {
+  deleteIfThere(accountFolder(accountId));
   clearScratch();
+}
+
+export async function takeStock(accountId) {
+  clearScratch();
+  return entriesOf(accountFolder(accountId)).flatMap(({ name }) => readTake(name) ?? []);
 }

@@ -10,12 +10,16 @@ import {
 } from "expo-image-picker";
 
 import { checkDuration, RecordingFault } from "../services/recordingFaults";
-import { adoptFile, clearScratch, keepOnly, locate, remove } from "./recordingFiles";
+import { nameTake, readTake } from "../services/takes";
+import { adoptFile, clearScratch, locate, remove, removeAll, takeStock } from "./recordingFiles";
 import { captureVoice } from "./voiceCapture";
 
 // Room for a full minute. The picker holds two copies of a film while it hands it over.
-const AUDIO_BYTES = 5_000_000;
-const VIDEO_BYTES = 250_000_000;
+const BYTES_NEEDED = { audio: 5_000_000, video: 250_000_000 };
+
+function lacksRoomFor(kind) {
+  return Paths.availableDiskSpace < BYTES_NEEDED[kind];
+}
 
 function toPermission({ canAskAgain, granted }) {
   if (granted) return "granted";
@@ -32,19 +36,19 @@ async function captureVideo() {
   return canceled ? null : { durationMs: assets[0].duration, uri: assets[0].uri };
 }
 
-async function record(accountId, bytesNeeded, capture) {
-  if (Paths.availableDiskSpace < bytesNeeded) throw new RecordingFault("noSpace");
+async function record(accountId, kind, capture) {
+  if (lacksRoomFor(kind)) throw new RecordingFault("noSpace");
   try {
     const captured = await capture();
     if (!captured) return null;
     // Some Android camera apps ignore the limit that they are given.
     const durationSec = checkDuration(captured.durationMs);
-    const fileName = await adoptFile(accountId, captured.uri);
-    return { durationSec, fileName, interrupted: captured.interrupted ?? false };
+    const fileName = nameTake(kind, durationSec, Paths.extname(captured.uri));
+    await adoptFile(accountId, captured.uri, fileName);
+    return { ...readTake(fileName), interrupted: captured.interrupted ?? false };
   } catch (cause) {
     if (cause instanceof RecordingFault) throw cause;
-    const isFull = Paths.availableDiskSpace < bytesNeeded;
-    throw new RecordingFault(isFull ? "noSpace" : "broken", { cause });
+    throw new RecordingFault(lacksRoomFor(kind) ? "noSpace" : "broken", { cause });
   } finally {
     clearScratch();
   }
@@ -52,8 +56,8 @@ async function record(accountId, bytesNeeded, capture) {
 
 /**
  * The Recordings service. A sensor is "camera" or "microphone". A take is
- * `{fileName, durationSec, interrupted}`, already in the account's private folder and known by
- * name alone, as iOS moves that folder on each update. Every call is async.
+ * `{kind, fileName, durationSec, createdAt, interrupted?}`, already in the account's private folder
+ * and known by name alone, as iOS moves that folder on each update. Every call is async.
  *
  *   getPermission(sensor), requestPermission(sensor)  "granted", "undetermined" or "blocked"
  *   recordAudio(accountId, {onProgress, signal})      a take, once `signal` aborts, the limit is
@@ -62,7 +66,8 @@ async function record(accountId, bytesNeeded, capture) {
  *   recordVideo(accountId)                            a take from the camera, or null on cancel
  *   locate(accountId, fileName)                       a URI to play; rejects if the file is gone
  *   remove(accountId, fileName)                       deletes that file, if it is there
- *   keepOnly(accountId, fileNames)                    deletes all else, temporary copies too
+ *   removeAll(accountId)                              deletes every file, temporary copies too
+ *   takeStock(accountId)                              every take on disk; clears what a crash left
  *
  * Recording rejects with a RecordingFault, and then leaves no file.
  */
@@ -71,18 +76,19 @@ export const recordings = {
     const read = sensor === "camera" ? getCameraPermissionsAsync : getRecordingPermissionsAsync;
     return toPermission(await read());
   },
-  keepOnly,
   locate,
   recordAudio(accountId, controls) {
-    return record(accountId, AUDIO_BYTES, () => captureVoice(controls));
+    return record(accountId, "audio", () => captureVoice(controls));
   },
   recordVideo(accountId) {
-    return record(accountId, VIDEO_BYTES, captureVideo);
+    return record(accountId, "video", captureVideo);
   },
   remove,
+  removeAll,
   async requestPermission(sensor) {
     const ask =
       sensor === "camera" ? requestCameraPermissionsAsync : requestRecordingPermissionsAsync;
     return toPermission(await ask());
   },
+  takeStock,
 };

@@ -1,4 +1,5 @@
 import { checkDuration, RecordingFault } from "../../services/recordingFaults.js";
+import { nameTake, readTake } from "../../services/takes.js";
 import { recordStream, withStream } from "./mediaCapture.js";
 import { filmInViewfinder } from "./viewfinder.js";
 
@@ -20,18 +21,26 @@ function remove(accountId, fileName) {
   return removeWhere(accountId, (name) => name === fileName);
 }
 
-async function record(accountId, constraints, capture) {
-  const fileName = `${crypto.randomUUID()}.webm`;
+async function write(accountId, fileName, blob) {
   try {
-    const captured = await withStream(constraints, capture);
-    if (!captured) return null;
-    const durationSec = checkDuration(captured.durationMs);
     const folder = await accountFolder(accountId);
     const file = await folder.getFileHandle(fileName, { create: true });
-    await captured.blob.stream().pipeTo(await file.createWritable());
-    return { durationSec, fileName, interrupted: captured.interrupted };
-  } catch (cause) {
+    await blob.stream().pipeTo(await file.createWritable());
+  } catch (fault) {
     await remove(accountId, fileName);
+    throw fault;
+  }
+}
+
+async function record(accountId, kind, capture) {
+  try {
+    const sensors = { ...CONSTRAINTS.microphone, ...(kind === "video" && CONSTRAINTS.camera) };
+    const captured = await withStream(sensors, capture);
+    if (!captured) return null;
+    const fileName = nameTake(kind, checkDuration(captured.durationMs), ".webm");
+    await write(accountId, fileName, captured.blob);
+    return { ...readTake(fileName), interrupted: captured.interrupted };
+  } catch (cause) {
     if (cause instanceof RecordingFault) throw cause;
     throw new RecordingFault(cause.name === "QuotaExceededError" ? "noSpace" : "broken", { cause });
   }
@@ -43,23 +52,26 @@ export const browserRecordings = {
     const { state } = await navigator.permissions.query({ name: sensor });
     return PERMISSIONS[state];
   },
-  keepOnly(accountId, fileNames) {
-    return removeWhere(accountId, (name) => !fileNames.includes(name));
-  },
   async locate(accountId, fileName) {
     const folder = await accountFolder(accountId);
     const file = await folder.getFileHandle(fileName);
     return URL.createObjectURL(await file.getFile());
   },
   recordAudio(accountId, controls) {
-    return record(accountId, CONSTRAINTS.microphone, (stream) => recordStream(stream, controls));
+    return record(accountId, "audio", (stream) => recordStream(stream, controls));
   },
   recordVideo(accountId) {
-    const both = { ...CONSTRAINTS.camera, ...CONSTRAINTS.microphone };
-    return record(accountId, both, filmInViewfinder);
+    return record(accountId, "video", filmInViewfinder);
   },
   remove,
+  removeAll(accountId) {
+    return removeWhere(accountId, () => true);
+  },
   requestPermission(sensor) {
     return withStream(CONSTRAINTS[sensor], () => "granted").catch(() => "blocked");
+  },
+  async takeStock(accountId) {
+    const folder = await accountFolder(accountId);
+    return (await Array.fromAsync(folder.keys(), readTake)).filter(Boolean);
   },
 };

@@ -1,0 +1,23 @@
+import Pause from "lucide-react-native/icons/pause";
+import Play from "lucide-react-native/icons/play";
+
+import { useColors } from "../../context/ThemeContext";
+import { t } from "../../locales";
+import { radius } from "../../src/design";
+import { Touchable } from "../ui";
+import { Disc } from "./Disc";
+
+export function PlayButton({ size, transport: { running, toggle } }) {
+  const colors = useColors();
+  return (
+    <Touchable
+      aria-label={t(running ? "messages.player.pause" : "messages.player.play")}
+      onPress={toggle}
+      style={ROUND}
+    >
+      <Disc fill={colors.onAccent} glyph={running ? Pause : Play} size={size} />
+    </Touchable>
+  );
+}
+
+const ROUND = { borderRadius: radius.pill };

@@ -1,0 +1,1 @@
+export { MessagePlayer } from "./MessagePlayer";
