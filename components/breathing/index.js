@@ -1,0 +1,2 @@
+export { Breathing } from "./Breathing";
+export { useFrameSeconds } from "./useFrameSeconds";
