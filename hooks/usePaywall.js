@@ -21,6 +21,7 @@ export function usePaywall() {
   }, [billing, plans]);
 
   const subscribe = useAction(async () => {
+    restore.clearError();
     const purchase = await billing
       .purchase(chosen.id, currentAccountId())
       .catch(explainWith("paywall.declined"));

@@ -18,7 +18,7 @@ export function Counters({ profile, progress }) {
   const values = {
     minutes: formatNumber(progress.minutes),
     money: formatMoney(progress.money, profile.currency),
-    life: formatDuration(progress.lifeMinutes),
+    life: formatDuration(roughly(progress.lifeMinutes)),
   };
   return (
     <Inline>
@@ -36,4 +36,9 @@ export function Counters({ profile, progress }) {
       ) : null}
     </Inline>
   );
+}
+
+// An estimate needs no minutes once it has hours.
+function roughly(minutes) {
+  return minutes < 60 ? minutes : minutes - (minutes % 60);
 }
