@@ -20,6 +20,11 @@ export const localPush = {
   },
   onOpen(listener) {
     listeners.add(listener);
+    read().then(async ({ launchRoute }) => {
+      if (!launchRoute) return;
+      listener(launchRoute);
+      await update(() => ({ launchRoute: null }));
+    });
     return () => listeners.delete(listener);
   },
   async register() {
@@ -46,6 +51,9 @@ globalThis.notificationCentre = {
   },
   tap({ route }) {
     listeners.forEach((listener) => listener(route));
+  },
+  tapToLaunch({ route }) {
+    return update(() => ({ launchRoute: route }));
   },
 };
 

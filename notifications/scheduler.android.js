@@ -1,4 +1,5 @@
 import * as Notifications from "expo-notifications";
+import { t } from "../locales";
 
 const CHANNEL_ID = "reminders";
 
@@ -29,7 +30,7 @@ async function cancel(kind) {
 function createChannel() {
   return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     importance: Notifications.AndroidImportance.DEFAULT,
-    name: "Reminders",
+    name: t("reminders.channel"),
   });
 }
 

@@ -32,3 +32,9 @@ export function countWords(markdown) {
 export function estimateReadingMinutes(markdown) {
   return Math.ceil(countWords(markdown) / WORDS_PER_MINUTE);
 }
+
+/** A lesson's Markdown in two: the reading, and its last section, which is the thing to do. */
+export function splitLesson(markdown) {
+  const [, reading, title, task] = /^([^]*)\n## (.+)\n([^]*)$/.exec(markdown);
+  return { ending: { task: task.trim(), title }, reading };
+}

@@ -1,1 +1,55 @@
-export const ritual = {};
+export const ritual = {
+  title: "Today's ritual",
+  streak: "%{count}-day streak",
+  week: {
+    none: "No check-ins in the last seven days",
+    some: "Check-ins in the last seven days: %{days}",
+  },
+  commitment: {
+    promise: "Just for today, I choose not to",
+    promiseAhead: "Today I'll take one step to get ready",
+    open: "Your morning commitment",
+    action: "I commit",
+    done: "Committed for today",
+  },
+  checkIn: {
+    mood: {
+      question: "How is your mood?",
+      low: "Low",
+      high: "Bright",
+      missing: "Choose a number for your mood.",
+    },
+    craving: {
+      question: "How strong are cravings?",
+      low: "Quiet",
+      high: "Intense",
+      missing: "Choose a number for your cravings.",
+    },
+    scaleEnd: "%{value}, %{word}",
+    save: "Save check-in",
+    update: "Update check-in",
+    done: "Checked in for today",
+  },
+  hardDay: {
+    title: "That sounds like a hard day",
+    body: "You don't have to get through it on your own.",
+    crisis: "Breathe with me",
+  },
+  lesson: {
+    length: "Lesson %{order} · %{minutes} min read",
+    readToday: "Lesson %{order} · Read today",
+    finish: "Finish lesson",
+    missingTitle: "We can't find that lesson",
+    missingBody: "Today's lesson is waiting in your ritual.",
+    missingAction: "Open today's ritual",
+  },
+  library: {
+    title: "Your lessons",
+    count: "%{count} of %{total} read",
+    more: "A new one opens each day that you read. Missing a day skips nothing.",
+    complete: "You have read them all. They now come round again, one a day.",
+    emptyTitle: "Nothing on the shelf yet",
+    emptyBody: "Each lesson that you finish is kept here, to read again whenever you like.",
+    emptyAction: "Read today's lesson",
+  },
+};

@@ -1,0 +1,3 @@
+export { LessonText } from "./LessonText";
+export { Library } from "./Library";
+export { MissingLesson } from "./MissingLesson";

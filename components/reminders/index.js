@@ -1,0 +1,4 @@
+export { PermissionNotice } from "./PermissionNotice";
+export { ReminderOffer } from "./ReminderOffer";
+export { ReminderSwitches } from "./ReminderSwitches";
+export { TimeSheet } from "./TimeSheet";

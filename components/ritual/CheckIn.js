@@ -1,0 +1,42 @@
+import { StyleSheet } from "react-native";
+import { t } from "../../locales";
+import { Button, Card, ErrorText, Inline, Text } from "../ui";
+import { DoneMark } from "./DoneMark";
+import { Scale } from "./Scale";
+
+export function CheckIn({ changed, onChoose, save, saved, scores, tried }) {
+  return (
+    <Card>
+      {["mood", "craving"].map((name) => (
+        <Scale
+          key={name}
+          missing={tried && !scores[name]}
+          name={name}
+          onChoose={onChoose}
+          score={scores[name]}
+        />
+      ))}
+      <ErrorText>{save.error}</ErrorText>
+      {saved && !changed ? (
+        <Inline centered style={styles.done}>
+          <DoneMark />
+          <Text centered style={styles.doneWords} tone="sage" variant="bodyStrong">
+            {t("ritual.checkIn.done")}
+          </Text>
+        </Inline>
+      ) : (
+        <Button
+          busy={save.busy}
+          label={t(saved ? "ritual.checkIn.update" : "ritual.checkIn.save")}
+          onPress={save.run}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // As tall as the button that it replaces, so that nothing jumps.
+  done: { minHeight: 54 },
+  doneWords: { flexShrink: 1 },
+});
