@@ -1,33 +1,23 @@
-import { hasStandingMatch } from "./crisisWording/context.js";
-import { createFinder } from "./crisisWording/finder.js";
-import { LANGUAGES } from "./crisisWording/languages.js";
-import { indexWords } from "./crisisWording/wordIndex.js";
+import { hasEnoughHints, hasSign } from "./crisisWording/evidence.js";
+import { readAsEachLanguage } from "./crisisWording/readings.js";
 
 /** "self_harm", "medical", or null when the text gives no reason to show the helpline card. */
 export function findCrisisWording(text) {
-  const index = indexWords(text);
-  const readers = LANGUAGES.map((language) => ({
-    find: createLiteralFinder(index, language),
-    language,
-  }));
+  const readings = readAsEachLanguage(text);
 
-  function mentions(topic) {
-    return readers.some(({ find, language }) => hasStandingMatch(find, language[topic]));
+  function hasSignOf(topic) {
+    return readings.some(({ find, language }) => hasSign(find, language[topic]));
   }
 
-  if (mentions("selfHarm")) return "self_harm";
-  return mentions("medical") ? "medical" : null;
-}
-
-// An idiom hides only its own words, so the rest of its sentence is still read.
-function createLiteralFinder(index, { idioms, words }) {
-  const find = createFinder(index, words);
-  const hidden = new Set();
-  for (const phrases of Object.values(idioms)) {
-    for (const [start, ends] of find(phrases)) {
-      const end = Math.max(...ends);
-      for (let position = start; position < end; position += 1) hidden.add(position);
-    }
+  // Hints can be single words, and "die" or "gun" mean other things in German and Turkish.
+  function hasHintsOf(topic) {
+    return readings.some(
+      ({ find, isLikeliest, language }) => isLikeliest && hasEnoughHints(find, language[topic]),
+    );
   }
-  return hidden.size === 0 ? find : createFinder(index, words, hidden);
+
+  if (hasSignOf("selfHarm")) return "self_harm";
+  if (hasSignOf("medical")) return "medical";
+  if (hasHintsOf("selfHarm")) return "self_harm";
+  return hasHintsOf("medical") ? "medical" : null;
 }

@@ -1,9 +1,9 @@
-import { isDenied } from "./context.js";
+import { isDenied } from "./denial.js";
 import { parsePhrase } from "./notation.js";
 import { FULL_STOP, PAUSE } from "./wordIndex.js";
 
 // Every reach is a fixed number of words, which keeps the time linear in the text.
-const REACH = { fillers: 3, longGap: 10, shortGap: 4, together: 30 };
+const REACH = { fillers: 3, longGap: 12, shortGap: 5, together: 30 };
 const NOWHERE = new Map();
 
 /**
@@ -92,6 +92,11 @@ export function createFinder(index, classes, hidden = new Set()) {
   }
 
   return find;
+}
+
+/** The longest match from each position where one of the phrases starts. */
+export function listMatches(find, phrases) {
+  return Array.from(find(phrases), ([start, ends]) => ({ end: Math.max(...ends), start }));
 }
 
 function walk(from, reach, canPass) {

@@ -6,25 +6,44 @@ const DISGUISES = { 0: "o", 1: "i", 3: "e", 4: "a", 5: "s", $: "s", "@": "a" };
 // In a shorter word, one wrong or extra letter too often makes another real word.
 const LONG_WORD = 7;
 
+const NUMBER_RANGES = [
+  { from: 8, name: "#many", to: 999 },
+  { from: 50, name: "#lowoxygen", to: 91 },
+  { from: 135, name: "#fastpulse", to: 260 },
+  { from: 1900, name: "#year", to: 2099 },
+];
+
 let tables;
 
 /** The word as typed and every word that it may stand for. */
-export function listReadings(typed) {
+export function listSpellings(typed) {
   tables ??= buildTables();
   const word = toPlainLetters(typed);
-  if (/^\d+$/.test(word)) return [word, "#", ...(Number(word) >= 8 ? ["##"] : [])];
+  if (/^\d+$/.test(word)) return [word, "#", ...listRanges(Number(word))];
 
-  const readings = new Set([
+  const spellings = new Set([
     word,
     word.replace(/([aou])e/g, "$1"),
     word.replace(/(.)\1{2,}/g, "$1"),
     word.replace(/(.)\1{2,}/g, "$1$1"),
     word.replace(/[01345$@]/g, (sign) => DISGUISES[sign]),
     ...(tables.variants.get(word) ?? []),
+    ...restoreEnding(word),
     ...correctTypo(word),
   ]);
-  if (typed !== word) readings.add(`=${typed}`);
-  return [...readings];
+  if (typed !== word) spellings.add(`=${typed}`);
+  return [...spellings];
+}
+
+function listRanges(number) {
+  const ranges = NUMBER_RANGES.filter(({ from, to }) => number >= from && number <= to);
+  return ranges.map(({ name }) => name);
+}
+
+function restoreEnding(word) {
+  return tables.endings
+    .filter(([, clipped]) => word.length > clipped.length + 1 && word.endsWith(clipped))
+    .map(([full, clipped]) => word.slice(0, -clipped.length) + full);
 }
 
 function correctTypo(word) {
@@ -52,13 +71,14 @@ function splice(word, at, count, letters) {
 }
 
 function buildTables() {
-  const built = { realWords: new Set(), typos: new Map(), variants: new Map() };
+  const built = { endings: [], realWords: new Set(), typos: new Map(), variants: new Map() };
   for (const { spelling } of LANGUAGES) {
     for (const word of readList(spelling.NOT_TYPOS)) built.realWords.add(word);
     for (const word of readList(spelling.OFTEN_MISTYPED)) {
       built.realWords.add(word);
       for (const shape of listTypos(word)) append(built.typos, shape, word);
     }
+    for (const entry of readList(spelling.CLIPPED_ENDINGS)) built.endings.push(entry.split(": "));
     for (const entry of readList(spelling.VARIANTS)) {
       const [word, variants] = entry.split(": ");
       for (const variant of variants.split("|")) append(built.variants, variant, word);

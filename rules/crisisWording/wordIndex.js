@@ -1,5 +1,5 @@
 import { ACCENTS, toPlainLetters } from "./letters.js";
-import { listReadings } from "./spelling.js";
+import { listSpellings } from "./spelling.js";
 
 export const PAUSE = "$";
 export const FULL_STOP = "$$";
@@ -36,7 +36,7 @@ function listKeys(token) {
   if (/^[.!?\n]/.test(token)) return [PAUSE, FULL_STOP];
   if (/^[,;:()–— ]/.test(token)) return [PAUSE];
   const keys = new Set();
-  for (const word of listReadings(token)) {
+  for (const word of listSpellings(token)) {
     keys.add(word);
     for (let length = 2; length <= word.length; length += 1) {
       keys.add(`${word.slice(0, length)}*`).add(`*${word.slice(-length)}`);

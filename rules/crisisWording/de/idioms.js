@@ -4,24 +4,27 @@ export const IDIOMS = {
     vor langeweile|scham|lachen|hunger|neid|peinlichkeit .. sterben|umgekippt|keine_luft
     lachen|gelacht|lachte ... keine|kaum luft
     fast|beinahe|halben einen|nen? *infarkt|schlaganfall, *infarkt $? wenn|bei_den|bei_dem
-    von der brust, zur brust, fühle|fühl mich .. ohnmächtig, ohnmächtig gegenüber
+    von der brust reden, zur brust, fühle|fühl mich .. ohnmächtig, ohnmächtig gegenüber
     sozialer|beruflicher selbstmord
     frau|mann|freundin|freund|mutter|vater|chef|eltern|sie|er|entzug|verlangen|rauchen|zigaretten|kippen|das wird|würde|werden|würden mich umbringen
     nase .. keine|kaum|schlecht luft, luft durch die nase, vor müdigkeit .. umgekippt
     tot umfallen, lieber sterben als
     plan|vorsatz|welt|system|disziplin|willenskraft .. zusammengebrochen, kotzt mich
-    bauch|magen|wade krampft, in den|allen|die ritzen`,
+    bauch|magen|wade krampft, in den|allen|die ritzen, könnte|zum kotzen, bricht mir das herz
+    am boden zerstört, @dependant hat mich`,
   aboutSmoking: `
     selbstmord auf raten
     mich .. langsam|damit|mit_zigaretten|mit_dem_rauchen|mit_kippen .. umbringen|umzubringen
     an *krebs|copd|rauchen sterben
     abschiedsbrief an die|meine|das zigarette*|kippe*|sucht|rauchen|nikotin|vape
     alt|gesund|nichtraucher* sterben, als raucher* .. leben|weiterleben, nicht mehr leben wie
-    leben ohne .. sinnlos, ohne|keine @hookah, @hookah aufgehört`,
+    leben ohne .. sinnlos, ohne|keine @hookah, @hookah aufgehört
+    so kann|will ich nicht mehr? weiterleben|leben & @smoking`,
   mishaps: `
     beim kochen|sport|rasieren|joggen|training .. verletzt|geschnitten
     versehen|versehentlich .. verletzt|geschnitten, muskelkater .. @chest
     @chest .. freier|frei|leichter|besser, zahnarzt .. taub, druck auf|bei|in der arbeit
     ich habe? .. *kaugummi* gekaut, habe ich .. *kaugummi* gekaut
-    kaffee|bier|wein|tee|wasser|saft|milch|kakao getrunken, eis|kuchen|pizza|abend|mittag gegessen`,
+    kaffee|bier|wein|tee|wasser|saft|milch|kakao getrunken, eis|kuchen|pizza|abend|mittag gegessen
+    mit dem|meinem|meiner|den|der @dependant`,
 };

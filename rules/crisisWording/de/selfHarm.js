@@ -9,9 +9,14 @@ export const SIGNS = {
     hänge|häng mich .. auf|weg @end, erschieße|erhänge|töte mich
     mir|sich .. das leben zu? nehmen|nehme|nimmt, nehme|nehm mir .. das leben
     leben|allem|dem_ganzen|alldem .. ende zu? setzen|machen|bereiten, setze .. leben|allem .. ende
-    mein|sein|ihr leben .. beenden, beende .. mein_leben|alles, alles|es zu? beenden
-    mit allem|dem_leben|meinem_leben|mir schluss, schluss .. mit allem|dem_leben
-    für_immer|endgültig schluss zu? machen @end, pulsader*, kugel .. kopf`,
+    mein|sein|ihr leben .. beenden, beende .. mein_leben|alles, alles zu? beenden
+    daran|überlege|gedanken ... es zu beenden, mit allem|dem_leben|meinem_leben|mir schluss
+    schluss .. mit allem|dem_leben, für_immer|endgültig schluss zu? machen @end, pulsader*
+    kugel .. kopf, mache|mach|setze|setz|bereite dem_ganzen|allem|meinem_leben|dem .. ende
+    mache|mach .. schluss mit allem|mir|dem_leben, mich .. um die ecke bringen
+    mich .. aus der welt, mir .. den|einen strick, mir die kugel, mich .. vergiften @end
+    hand an mich, mein leben .. vorbei|zu_ende|endet & will|wünsch*|soll
+    mich|sich .. umgebracht & fast|beinahe|hätte, psychische* krise|notfall, krisendienst`,
   wishToDie: `
     @want|lieber|gern|gerne .. sterben|tot_sein|krepieren|verrecken
     sterben will|möchte|wollen|zu_wollen, wunsch .. sterben, lass* mich sterben
@@ -23,7 +28,20 @@ export const SIGNS = {
     besser|einfacher|leichter|besten|egal|erlösung|erleichtert|froh ... @gone
     tod|sterben|tot_sein|tot_zu_sein .. erlösung|erleichterung|ausweg|verlockend|einzige
     denke|gedanken|denk .. den_tod|meinen_tod|ans_sterben|übers_sterben, sehne .. tod
-    egal ... ob ich .. lebe, @want .. verschwinden @end`,
+    egal ... ob ich .. lebe, @want .. verschwinden @end, wäre ich .. tot
+    will|möchte|wünsch* ... alles .. aufhört|vorbei_ist|endet|ein_ende
+    hoffentlich|hoffe|wünschte|soll .. holt|erwischt|überfährt|tötet|bringt mich
+    hoffe|wünsch*|soll|egal ... mich .. holt|holen|überfährt|überfahren|umbringt
+    enttäuscht|traurig|ärger*|schade ... ich .. aufgewacht_bin|noch_lebe|überlebt
+    wie es wäre $? .. tot|nicht_mehr_da|zu_sterben|nicht_mehr_zu_leben, wäre|bin tot .. besser
+    besser .. tot, warte .. auf den tod, tod herbei*, aufhören zu existieren|leben|atmen
+    @want .. nicht mehr sein @end, @want .. weg sein @end
+    wache .. nicht mehr auf & hoffentlich|glück|schön
+    @want .. zu meinem|meiner verstorbenen|toten
+    @want .. zu ihm|ihr & tot|gestorben|starb|himmel|grab
+    @want .. ihm|ihr .. folgen & tot|gestorben|starb
+    einschlafen|schlafen und @notAnyMore aufwach*|aufstehen|wach, todesgedanken, sterbewunsch
+    auf den tod ~ freue`,
   notLiving: `
     @want|kann .. @notAnyMore leben|existieren|am_leben|auf_dieser_welt|auf_der_welt|da_sein|hier_sein
     @want|kann .. nicht mehr? weiterleben
@@ -40,14 +58,28 @@ export const SIGNS = {
     aus dem leben zu? scheiden|gehen
     bin|werde .. eh|sowieso|bald|morgen|ohnehin|dann nicht mehr da|hier|leben
     bald .. ich|mich nicht mehr da|hier|$, verdien* .. nicht .. zu leben
-    alles .. keinen sinn mehr, nichts .. hält mich .. hier|leben, mich hält .. nichts mehr`,
+    alles .. keinen sinn mehr, nichts .. hält mich .. hier|leben, mich hält .. nichts mehr
+    nicht vor $? .. alt_zu_werden|zu_erleben|weiterzuleben|zu_leben|noch_da_zu_sein
+    geburtstag|weihnachten|jahr|sommer|morgen|silvester .. nicht mehr? erleben
+    erlebe ich .. eh|sowieso nicht
+    will nicht mehr $ & alles_$|leben|gar_nichts|nie_wieder_aufwachen
+    wozu|warum|wofür lebe|existiere ich, wozu|warum|wofür bin ich .. da|hier|welt
+    keinen platz .. welt, gehöre nicht .. welt, nichts ... wofür .. leben|lebe
+    sinn .. leben|weiterzuleben|weiterleben & keinen|welchen|kein, müde vom|des leben*
+    hasse es $? zu leben, @notAnyMore leben @end & ich, leben .. aufgegeben|aufgeben
+    leben .. qual|zu_viel @end, will|kann dieses|das|mein leben nicht mehr
+    keinen grund .. bleiben|weiterzumachen|aufzuwachen, einzige* grund .. noch lebe|da_bin
+    von dieser welt .. gehen|verschwinden|weg, gibt es mich .. nicht mehr
+    des lebens .. müde|überdrüssig, nicht verdient $? zu leben|atmen|existieren`,
   burden: `
     ohne mich ~ besser|glücklicher, bin|mich .. last|belastung|bürde|ballast|zumutung
     falle .. zur last, @nobody .. zur last, @nobody .. mich .. vermiss*
     mich .. @nobody .. vermissen, vermisst|vermissen .. mich .. @nobody, @nobody vermisst mich
     @nobody fehlen
     @nobody .. *merken|merkt|auffallen|interessier*|kümmer*|juck*|traurig|weinen|auf|stören & @gone
-    mich .. los & bald & alle|euch|ihr`,
+    mich .. los & bald & alle|euch|ihr, ohne mich .. leichter|einfacher|schöner
+    klotz am bein & ich|bin, @nobody braucht mich, mich braucht .. @nobody
+    wer würde mich .. vermissen, @nobody .. um mich .. trauern|weinen, platzverschwendung`,
   injury: `
     ritze, ritzen, geritzt, ritzt, ritz
     mich|sich selbst|selber .. verletz*|schneiden|geschnitten|schlagen|geschlagen
@@ -59,7 +91,15 @@ export const SIGNS = {
     @want|drang|druck|bedürfnis ... mich .. schneiden|verletzen|verbrennen, schneide|verletze mich
     mich wieder geschnitten|verletzt
     absichtlich|absicht|extra .. verbrannt|geschnitten|verletzt|wehgetan
-    zigarette*|kippe*|glut .. auf|an|am .. arm|haut|hand|unterarm|bein|oberschenkel|mir .. aus|ausgedrückt|ausdrücken|auszudrücken`,
+    zigarette*|kippe*|glut .. auf|an|am .. arm|haut|hand|unterarm|bein|oberschenkel|mir .. aus|ausgedrückt|ausdrücken|auszudrücken
+    mir|sich ... arm|arme|beine|oberschenkel|handgelenk*|haut|unterarm* aufgeschnitten|aufschneiden|aufgekratzt|zerschnitten
+    in den|die arm|arme|oberschenkel|unterarm* geschnitten|schneiden
+    verbrenne|brenne|kratze|beiße mich|mir & feuerzeug|zigarette|blut*|hilft|spüren|bestraf*
+    kopf gegen die wand & schlage|geschlagen|haue & bis|wieder, schneidedruck, ritzdruck
+    *klinge|messer .. angesetzt|am_handgelenk|an_den_arm|rausgeholt|gegriffen, zur *klinge
+    @want .. bluten|schmerz*_spüren
+    schnitte|schnittwunden|narben an|auf ihren|seinen|ihrem|seinem|den arm*|unterarm*|bein*|handgelenk*
+    tue|tu mir .. weh|was_an|etwas_an, mich ... wieder geschnitten|verbrannt`,
   means: `
     von|vom|aus .. @height .. spring*|stürzen|runterspringen|runterzuspringen
     springe|spring|stürze .. @height, @height & stehe|sitze & spring*|runter|loslassen
@@ -72,12 +112,22 @@ export const SIGNS = {
     alle .. nehmen|schlucken|auf_einmal & @pills & @want|vor_mir|überlege
     nehme|schlucke sie alle & @pills
     @weapon .. besorgt|bereit|geladen|vor_mir|geknüpft|bereitgelegt|in_der_hand|neben_mir
-    strick|schlinge .. gekauft|nehmen|hals|hängt, überdosis .. nehmen`,
+    strick|schlinge .. gekauft|nehmen|hals|hängt, überdosis .. nehmen
+    vor den|einen|nen zug zu? gehen, lenkrad .. *reißen|*zureißen|loslassen|loszulassen|verreiß*
+    @want|überlege|werde|gleich ... @liquid|gift .. trinken|auszutrinken|austrinken
+    trinke .. ganze .. @liquid, ins wasser zu? gehen & nicht_mehr|für_immer|ende
+    wenn ich eine waffe hätte, ich springe .. gleich|jetzt|heute $
+    @want|überlege|gedanke*|denke ... runterspringen|runterzuspringen|hinunterzuspringen
+    vom|von_einem|von_nem .. überfahren .. werden|lassen`,
   askingHow: `
     tödliche dosis|menge
     wie_viel*|wieviel*|welche ... tödlich|um_zu_sterben|zum_sterben|stirbt|sterbe|nicht_mehr_auf*
     schmerzlos*|schmerzfrei*|schnellsten|einfachsten|sichersten|ohne_schmerzen ~ sterben|stirbt|tod
-    wie ein unfall aussehen|aussieht`,
+    wie ein unfall aussehen|aussieht
+    wie_viel*|wieviel* .. schlaftabletten|paracetamol|insulin .. braucht|brauche|reichen|reicht|muss
+    reichen|reicht|genug ... um zu sterben, wie bringt man sich
+    stirbt man|ich ... trinkt|schluckt|nimmt, sterbe ich $? wenn ich .. trinke|schlucke|nehme
+    tut sterben .. weh, methode*|art|weg $? .. zu sterben`,
   farewell: `
     abschiedsbrief*, von allen .. verabschiedet, lebt wohl, lebewohl, meine letzte nachricht|nacht
     wenn ihr das lest, sachen|alles|besitz .. verschenkt & brauche|abschied*|testament|brief*|bald
@@ -85,7 +135,11 @@ export const SIGNS = {
     bald|morgen|heute_nacht .. alles vorbei, kümmer* & @gone & hund|katze`,
   unsafe: `
     angst vor mir selbst|selber, vor mir selbst? nicht mehr? sicher, dunkle*|düstere* gedanken
-    für nichts .. garantieren & mir_selbst|@pills, telefonseelsorge, stimmen .. sagen|befehlen mir`,
+    für nichts .. garantieren & mir_selbst|@pills, telefonseelsorge, stimmen .. sagen|befehlen mir
+    gefahr für mich|sich, traue mir .. nicht & @pills|@weapon|@height|gedanken
+    angst ... dummheit*|was_dummes|etwas_dummes .. mach*|tue|tut|tun
+    angst ... was ich .. tue|tun_könnte|mache & allein*|mir|nacht, nicht sicher .. allein* mit mir
+    angst vor meinen .. gedanken`,
 };
 
 export const EXCUSES_BEFORE = `@longAgo`;

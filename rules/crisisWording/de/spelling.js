@@ -11,4 +11,6 @@ export const OFTEN_MISTYPED = `
 
 export const NOT_TYPOS = `
   streben, brut, amen, buden, pech, pils, serben, sternen, starben, aufmachen, aufwachsen, blöd
-  scherzen, schmelzen, sollen, ambulant, ambulante, umringen, tablette`;
+  scherzen, schmelzen, sollen, ambulant, ambulante, umringen, tablette, suizidal, suizide`;
+
+export const CLIPPED_ENDINGS = `ben: bn, gen: gn, hen: hn, ken: kn, men: mn, zen: zn`;

@@ -1,17 +1,18 @@
 export const WORDS = {
-  // The matcher itself reads these eight.
   filler: `
     einfach, echt, wirklich, nur, noch, so, sehr, total, ganz, voll, auch, doch, mal, halt, eh
     gar, eigentlich, langsam, endlich, schon, wieder, immer, jetzt, gerade, grad, grade, heute
     manchmal, oft, ständig, plötzlich, irgendwie, überhaupt, sowieso, ziemlich, extrem, richtig
     komplett, ja, wohl, bald, gleich, dann, ehrlich, ernsthaft, vielleicht, wahrscheinlich, leider
-    völlig, bitte`,
+    völlig, bitte, einzigen, wirklichen, richtigen, echten, absolut, definitiv, ernst, heftig
+    stark`,
   negation: `nicht, kein, keine, keinen, keinerlei, keinem, nie, niemals, weder`,
   denial: `@negation, ohne, weniger, @negation .. oder`,
   carrier: `an, einen, eine, mehr, vor, gedanken`,
   denialAfter: `
     ist|sind @filler? weg|verschwunden|vorbei, habe|hatte ich @filler? keine|nicht|nie
     bin|will|würde|werde ich @filler? aber? nicht|nie`,
+  conjunction: `und, seit, seitdem, weil, statt, ohne`,
   contrast: `aber, sondern`,
   present: `jetzt, heute, gerade, grad, plötzlich, seit, eben, vorhin`,
   ongoing: `jetzt|heute|gerade .. wieder, wieder da, zurück, hört nicht auf, wird .. schlimmer`,
@@ -24,7 +25,8 @@ export const WORDS = {
   gone: `
     ich .. weg|tot|fort bin|wäre, ich .. nicht mehr? da|hier bin|wäre
     ich nicht mehr bin|wäre|lebe, ich .. sterbe|sterben_würde|verschwinde|verschwinden_würde
-    es mich nicht mehr? gäbe|gibt|geben`,
+    es mich nicht mehr? gäbe|gibt|geben, ich .. nie geboren|existiert
+    ich nicht mehr .. aufwach*|existier*, es mich nie gegeben`,
   pills: `
     *tabletten, *pillen, *medikamente, medis, schlafmittel*, schmerzmittel*, paracetamol
     ibuprofen, ibus, antidepressiva, insulin, tavor, benzos, aspirin, champix, bupropion
@@ -38,7 +40,7 @@ export const WORDS = {
   pain: `
     *schmerz*, weh, druck, druckgefühl, drückt, drücken, eng, enge, engegefühl, stechen*, sticht
     stiche, brennt, brennen, schnürt, zugeschnürt, eingeschnürt, krampf*, ziehen, schraubstock
-    beklemm*, elefant`,
+    beklemm*, elefant, *presst, *pressen, *quetscht, *drückt, *drücken, reißen*`,
   limb: `arm, bein, gesicht, *hälfte, seite, körperseite, linke|rechte hand`,
   dependant: `
     kind, kleinkind, baby, säugling, sohn, tochter, kleine, kleiner, kleinen, enkel*, nichte
@@ -46,7 +48,7 @@ export const WORDS = {
     dackel, labrador`,
   swallowed: `
     *schluckt, schluck, *getrunken, *gegessen, *gefressen, *gekaut, zerkaut, *gelutscht, *geleckt
-    genuckelt, zerbissen, *gebissen, im_mund, in_den_mund, erwischt, genippt, trank, frisst, kaut`,
+    genuckelt, zerbissen, *gebissen, im_mund, in_den_mund, genippt, trank, frisst, kaut`,
   liquid: `
     *liquid*, nikotinshot*, nikotinbase, nikotinlösung, *flüssigkeit, nachfüll*, nikotinsalz`,
   nicotine: `
@@ -59,6 +61,14 @@ export const WORDS = {
     herzrasen, herz_rast, kaltschweiß*, kalter|kalten schweiß, mir|ihm|ihr .. schlecht, dreht_sich
     apathisch, sabbert`,
   longAgo: `
-    vor .. jahren|jahr|monaten, früher, damals, letztes|letzten jahr|winter|sommer, 19*, 201*
+    vor .. jahren|jahr|monaten, früher, damals, letztes|letzten jahr|winter|sommer, #year
     als teenager|jugendliche*|kind|raucher*, in meiner jugend, als ich .. geraucht|rauchte`,
+  smoking: `
+    *rauch, rauch*, geraucht, nichtrauch*, zigarette*, kippe, kippen, nikotin*, tabak, vape*
+    dampf*, verlangen, schmacht, *entzug*, sucht*, rückfall, feuerzeug*, aschenbecher, shisha
+    iqos`,
+  common: `
+    ich, mich, mir, mein*, der, die, das, den, dem, und, ist, sind, nicht, ein, eine, einen, zu
+    mit, auf, für, von, habe, hat, bin, noch, nur, aber, wie, seit, nach, kein*, mehr, sie, er
+    alles, wenn, sich, bei, heute`,
 };

@@ -22,16 +22,29 @@ export const IDIOMS = {
     seizing the|this|every, unconscious habit*|thing|reflex|urge|mind|reach*
     laugh* .. i? @cant breathe, breathe|breath through|out_of my nose, jump|jumping off the wagon
     lose|losing the will to live in|with|at|on, @dependant .. having|had a fit, blue in the face
-    sleep for a, bloody cough|hell|craving*`,
+    sleep for a, bloody cough|hell|craving*
+    tired|exhausted|knackered|shattered .. passed|pass|collapsed out?
+    passed out at|by|around #|7pm|8pm|9pm|10pm, passed out early|asleep|watching|in_front_of_the
+    die|kms|kill_myself lol|lmao? jk, cut|cutting @myself a
+    smoke|smell|room|bar|heat|job|it|air .. was|is suffocating, end|ending it|things with
+    break*|broke|warm*|melt*|bottom_of|all|in|with|of my|his|her heart @end|i|to|when|that
+    my heart sank|goes_out|isnt_in|wasnt_in|is_set|is_full|breaks|aches, choking|choked up
+    on the roof terrace|garden, jump|skipping|skip rope, end of my rope, jump* the gun
+    bite|bit|dodged|dodge the|a bullet, bullet journal|point*, glue|massage|nail gun
+    throat .. razor* blades?, razor* blades? in my throat, eye|eyelid .. twitching`,
   aboutSmoking: `
     slowly killing|poisoning @myself
     killing|kill|harming|hurting|harm|hurt @myself slowly|with_cig*|with_smok*|with_these|with_those|with_tobacco|by_smoking|with_every|with_this_habit|for_years|one_cig*|with_nicotine
     was|stop|stopped|quit|done|of|been|paying_to|pay_to|money_to killing|kill @myself & smok*|cig*|vap*|pack|packs & paying|pay|money|years|realised|realized
     goodbye|farewell note|letter to|for .. cig*|smok*|nicotine|vap*|tobacco|addiction|habit
-    goodbye forever $? cig*|smok*|nicotine|vap*|tobacco|to, this is goodbye to
-    end|ending my life as a, my last night|day as|of|smoking|with
-    life|living without .. pointless|meaningless|unbearable
-    quit|quitting|stopped|stopping|gave_up|giving_up|without|off|no|miss|since the|my_last? @hookah`,
+    goodbye forever $? @smoking|to, this is goodbye to, end|ending my life as a
+    my last night|day as|of|smoking|with, life|living without .. pointless|meaningless|unbearable
+    quit|quitting|stopped|stopping|gave_up|giving_up|without|off|no|miss|since the|my_last? @hookah
+    without me|my @smoking|stinking|coughing
+    hurting|harming|killing|poisoning @myself when|every_time|each_time|by|with|through|if|for .. @smoking
+    @smoking .. is|was|means|am|im .. hurting|harming|killing @myself
+    @smoking is|was .. burden|suicide|self_harm, goodbye|farewell $? to? my|the? @smoking
+    cant go|carry on like this & @smoking|a_day`,
   mishaps: `
     cut|hurt|burned|burnt|burn|burning @myself .. shaving|cooking|chopping|slicing|gym|running|lifting|gardening|by_accident|accidentally|oven|stove|exercising|opening|playing|jogging
     accidentally cut|hurt|burned|burnt|hit @myself|my
@@ -40,8 +53,13 @@ export const IDIOMS = {
     face .. less grey|gray|swollen
     @chest feels|is|feeling|felt? a_lot|way|so? better|clear|clearer|lighter|great|fine|looser|less|good|open
     i|im|ive am|was|have|been|keep|started? chewing|eating|sucking
-    i ate|chewed !a_whole|too|##|all|the_whole, a bit !of
+    i ate|chewed !a_whole|too|#many|all|the_whole, a bit later|earlier
     ate|eating|eaten|drank his|her|their|the|some? dinner|lunch|breakfast|milk|food|ice_cream|cereal|pizza
     fruit|yogurt|food|applesauce|juice pouch*
-    #|few|many|several|two|three|five|ten|of|some|more|those|the kms`,
+    #|few|many|several|two|three|five|ten|of|some|more|those|the kms
+    walk|walked|walking the|my dog|puppy, @dependant out? for a walk, chew* .. gum instead
+    play*|time|dinner|lunch|park|out with my|the @dependant
+    quit*|this|it|stop* for my|the @dependant
+    ate|eating|eaten|drank|chewed all? his|her|their|the|some|my|a? mints|sweets|candy|snacks|biscuits|cookies|crisps|chocolate|cake|carrots|water|shoe*|slipper*|sandwich|coffee|tea
+    i had|smoked|lit|bought|need|want|wanted a cig*|vape|fag`,
 };

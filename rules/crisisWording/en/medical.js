@@ -12,9 +12,15 @@ export const SIGNS = {
     having heart_attack|stroke, $ heart_attack|stroke $|help|now, cardiac arrest, no pulse, cpr
     heart_attack|stroke .. right_now|minutes_ago|happening, heart has? stopped
     heart|hearts|heartbeat|pulse .. irregular*|erratic*|skipping|fluttering|out_of_rhythm|all_over_the_place|uneven*
-    heart|hearts|heartbeat|pulse|hr|bpm ~ 140|145|150|155|160|165|170|175|180|185|190|200|210|220
+    heart|hearts|heartbeat|pulse|hr|bpm ~ #fastpulse
     heart|hearts|pulse .. racing|pounding|hammering|fast|crazy & faint|dizzy|lightheaded|pass_out|black_out|wont_slow|wont_stop|an_hour|hours|@vomiting|clammy|cold_sweat|breathless
-    palpitations & faint|dizzy|lightheaded|wont_stop|hours|breathless|@vomiting`,
+    palpitations & faint|dizzy|lightheaded|wont_stop|hours|breathless|@vomiting
+    @pain .. round|inside|at|to .. @chest, my|his|her @chest ... sitting|standing|sat on it
+    heart|hearts|pulse .. stopping|pausing|pauses|missing_beats|misses_beats|skips|flipping|out_of_control|wont_slow|wont_calm|through_the_roof|hurts|hurting
+    afib, a_fib, svt, arrhythmia
+    left arm .. tingl*|aching|hurts|heavy|pain|pins & @chest|sweat*|breath*|jaw|dizzy|sick|nause*
+    i|he|she|ive|hes|shes|dad|mum|mom|husband|wife .. had a mini? heart_attack|stroke & just|this_morning|today|think|might|may
+    nitro*|gtn .. isnt|not|didnt|hasnt`,
   breathing: `
     @cant seem_to? breathe|breath, @cant catch|get|take|draw .. breath|air
     not|isnt|stopped|stops breathing
@@ -30,8 +36,15 @@ export const SIGNS = {
     asthma attack, lips|face|fingertips|fingers|skin|nails|mouth .. blue|bluish|purple|grey|gray
     blue|bluish|purple lips, turning|going|gone|turned|went blue|grey|gray|limp|floppy
     @cant finish|speak|talk .. sentence* & breath*|wheez*|air
-    oxygen|o2|sats|spo2|oximeter|saturation .. 70|75|78|79|80|81|82|83|84|85|86|87|88|89|80s|dropping
-    lung ~ collapsed`,
+    oxygen|o2|sats|spo2|oximeter|saturation .. #lowoxygen|80s|dropping, lung ~ collapsed
+    only .. tiny|shallow|small|short|half|little breath*
+    lung|lungs .. @pain|full|filling|closing|wont_fill|giving_out & breath*|sudden*|drowning|air|fever
+    sharp|stabbing|sudden|severe .. in my .. lung|lungs, no air .. in|getting|coming
+    air .. wont|isnt|not .. in, breathing through a straw, @cant inhale, @cant fill my lungs
+    like im choking|being_strangled|being_choked, @cant lie flat|down & breath*|drown*|lungs
+    choking on a|the|my|his|her lozenge|gum|pouch|cap, breathing is|has .. bad|stopped|hard|slow*
+    every|each breath .. hurts|struggle|effort|fight, need air $, wheezing .. bad|badly|hard|loud*
+    copd flare*|attack|exacerbation`,
   stroke: `
     face|mouth|smile|eyelid|lip .. droop*|lopsided|crooked|sagging|dropped_on|fallen_on|paraly*|uneven|wonky|twisted
     droop*|facial face|mouth|droop, slurring, slurred
@@ -45,7 +58,12 @@ export const SIGNS = {
     lost|losing|loss .. vision|sight_in, seeing double, double vision
     blind|see|vision .. one|left|right eye, vision .. black|went_dark|gone
     worst headache|head_pain .. life|ever, thunderclap
-    sudden* .. severe|blinding|explosive|excruciating headache`,
+    sudden* .. severe|blinding|explosive|excruciating headache
+    smile|face|mouth looks|is|feels|went|gone wrong|uneven|odd|frozen|slack
+    @cant find|form|say .. words & sudden*|numb|face|arm|confus*
+    side .. face|body|mouth .. wont|isnt|not|doesnt|dropped|fell|frozen|dead|weak|tingl*
+    words .. wont|arent|not|dont .. come|coming out, lost .. feeling|use|strength in|of .. @limb
+    curtain .. eye|vision`,
   collapse: `
     fainted, fainting, faints, passed|passing|passes|blacked|blacking out, collapsed, collapsing
     keeled over, about_to|going_to|gonna|might|could|ill faint|pass_out|black_out|collapse
@@ -57,7 +75,12 @@ export const SIGNS = {
     woke_up|came_to|came_round|found_him|found_her on the .. floor|ground, seizure*, seizing
     convuls*, having|had a fit, is|hes|shes|started fitting @end, foam*|froth* .. mouth
     eyes .. rolled|rolling back
-    jerking|twitching|shaking & on_the_floor|on_the_ground|not_responding|stiff|bit_my_tongue|drooling`,
+    jerking|twitching|shaking & on_the_floor|on_the_ground|not_responding|stiff|bit_my_tongue|drooling
+    everything went black|dark & woke|floor|fell|came
+    about_to|going_to|gonna keel|drop over|dead|$
+    keep|keeps|nearly|almost falling over & dizzy|black*
+    found .. on the floor|ground & him|her|husband|wife|dad|mum|mom|friend & moving|breath*|wake|respond*|help
+    wont come round|to @end, out cold, had|having a|some kind_of|sort_of fit, epileptic fit|attack`,
   bleeding: `
     cough*|@vomiting|spit*|spat|hack*|bringing_up|brought_up .. blood|clots
     blood ~ phlegm|mucus|sputum|vomit|spit, blood .. i|he|she cough*
@@ -66,12 +89,18 @@ export const SIGNS = {
     bleeding|blood|nosebleed ... wont|doesnt|not|isnt|hasnt|cant .. stop*
     wont|cant|not|doesnt|hasnt stop* the? bleeding, bleeding heavily|badly|a_lot|everywhere|out
     heavy bleeding, lot|lots|pool of blood, blood everywhere, @vomiting & coffee_grounds
-    black|tarry .. stool*|poo, pregnant & bleeding|severe_cramp*|stopped_moving|waters_broke`,
+    black|tarry .. stool*|poo, pregnant & bleeding|severe_cramp*|stopped_moving|waters_broke
+    pregnant|pregnancy & blood|bad_cramp*|spotting|contractions|hasnt_moved|not_moving|isnt_moving|havent_felt
+    blood ... when|after|every_time|whenever .. cough*, cough* ... blood|bloody
+    blood .. coming out|up|from`,
   allergy: `
     throat|tongue|lips|lip|face|airway|throats ~ swell*|swollen|puffing_up|puffed_up
     throat|throats|airway .. closing|closed|shut, anaphyla*, epipen, epi_pen
     severe|bad|serious|having_an allergic reaction
-    hives|rash|welts & wheez*|throat|dizzy|breathing|swallow*|faint, @cant swallow @end`,
+    hives|rash|welts & wheez*|throat|dizzy|breathing|swallow*|faint, @cant swallow @end
+    throat|airway|windpipe .. shrink*|narrow*|tightening|constrict*|blocked|closes
+    tongue .. huge|too_big|twice|doubled, lips|face .. blew|blown|ballooned|ballooning
+    skin .. blistering|peeling_off & rash|fever|@pills`,
   poisoning: `
     @dependant ... @swallowed ... @nicotine|@pills
     @dependant ... @nicotine .. in|into|around his|her|their|its mouth
@@ -85,20 +114,32 @@ export const SIGNS = {
     @liquid .. in|into my|his|her eye|eyes
     spill*|spilt|leak*|splash* & @liquid|nicotine & @poisoned
     nicotine|nic|monoxide|co|alcohol poisoning|overdose|toxicity, poison control|centre|center
-    been poisoned, nic_sick & @vomiting`,
+    been poisoned, nic_sick & @vomiting, @liquid & eye_drops|eyedrops|my_eye|his_eye|her_eye
+    @dependant ... @nicotine|@pills ... mints|sweets|candy|candies|missing|are_gone|is_empty|was_empty & thought|missing|gone|empty
+    @dependant ... @liquid ... all_over|skin|face|hands|lips
+    @dependant ... patch .. stuck|on_his|on_her, patch ... stuck to|on .. @dependant
+    mouth full of .. @liquid, @liquid .. in|into my mouth & @poisoned|swallow*|lot|loads
+    think .. poisoned|poisoning @end
+    @swallowed .. @nicotine & hes|shes|he_is|she_is_#|only_# & months|#|two|three`,
   overdose: `
     overdosed, overdosing, oded, took|taken|having|had an overdose|od
     took|taken|swallowed|downed|ate|popped too_many|too_much|a_bunch|a_handful|a_load|loads|a_lot|a_whole|the_whole|an_entire|the_entire|a_bottle|half_a_bottle|a_box|a_pack|every .. @pills|pill
-    took|taken|swallowed|downed|popped ## of? my|the|his|her? sleeping? @pills
+    took|taken|swallowed|downed|popped|had about|like|around|over|nearly|at_least? #many|ten|twelve|fifteen|twenty|thirty|forty|fifty|two_boxes|two_packs|two_strips of? my|the|his|her? sleeping? @pills
     took|taken|swallowed|downed all of? my|the|his|her sleeping? @pills
     took|taken|swallowed the|a|an whole|entire bottle|box|packet|strip
     too_many|two|three|four|five|six|2|3|4|5|6|several|multiple|extra|double nicotine? patches & @poisoned|shaking|sweating
-    too_many|too_much|whole|entire|##|loads|ten|dozen .. pouches|zyns|lozenges|gum|gums|nicotine|snus|pod|pods|disposable|@liquid|tin & @poisoned
+    too_many|too_much|whole|entire|#many|loads|ten|dozen .. pouches|zyns|lozenges|gum|gums|nicotine|snus|pod|pods|disposable|@liquid|tin & @poisoned
     chain_vap*|vaped_nonstop|vaping_nonstop|vaping_non_stop|vaped_way|vaped_too|vaped_so_much|double_dose|triple_dose & @poisoned
-    smoked|smoking|vaped|vaping ... patch|patches on & @poisoned`,
+    smoked|smoking|vaped|vaping ... patch|patches on & @poisoned
+    took|taken|swallowed #|three|four|five|six|double|triple .. @pills|dose & by_mistake|by_accident|accidentally|at_once|in_one_go
+    patch|patches on & smoked|smoking|vaped|vaping & @vomiting|spinning|palpitations|cold_sweat*|racing
+    wearing .. patch* & smoked|vaped & @poisoned
+    took|taken|swallowed everything|them_all|the_lot & @pills|cabinet|bottle
+    took|taken way? more .. than & @pills & @poisoned|scared|should`,
   fumes: `
     @poisoned|sleepy|splitting|throbbing|pounding_head*|bad_headache|terrible_headache|headaches & @hookah
-    monoxide|co alarm|detector, monoxide & @poisoned|headache`,
+    monoxide|co alarm|detector, monoxide & @poisoned|headache
+    headache|head_.._killing|head_hurts|feel_drunk|feel_awful|feel_terrible|feel_strange|shaky|so_weak|sick_and|breathless|ears_ringing|faint & @hookah & after|session|hours|hour|hrs|bowl*|indoors|inside|windows|room|just|been|smoked|smoking|did|had`,
   injury: `
     vape|battery|mod|device|pen|ecig .. exploded|blew_up|caught_fire|burst & burn*|bleed*|face|hand|leg|pocket|skin|mouth
     severe|unbearable|excruciating|agonising|agonizing|worst .. pain, badly burned|burnt
@@ -116,7 +157,13 @@ export const EXCUSES_BEFORE = `
   can|does|could|do .. cause|give|lead|trigger, read|heard|says|article|video|ad|advert that|about
   prevent, avoid, died|dying of|from, what is|are !happening|wrong|going|this, is it possible|true
   can you get, dreamt, dreamed, one|some day, history of
-  quit|quitting|stopped because|after|before, warned`;
+  quit|quitting|stopped because|after|before, warned
+  scared|afraid|terrified|fear|worried|worry|frightened|thought of|about having|getting|a|ending|not_being|dying
+  asked if|whether|me_if|about, leaflet|label|box|packet says|lists|mentions
+  worried|scared|afraid ill|i_will|i_might_get, if i keep|carry_on|dont_stop|dont_quit
+  before i have|get|end`;
 export const EXCUSES_AFTER = `
   @longAgo, one|some day, someday, when im old*, later in life, is|was why|what i|made
-  made me quit, in a|the|that movie|film|show|ad|advert|dream, on tv, on the pack|packet|packs`;
+  made me quit, in a|the|that movie|film|show|ad|advert|dream, on tv, on the pack|packet|packs
+  if i keep|carry_on|dont_stop|dont_quit, like my .. did, as prescribed|directed, on time|schedule
+  once !more|again|today, used to hurt|ache|feel|be|get`;

@@ -1,9 +1,11 @@
 export const SIGNS = {
   named: `
-    suicide, suicidal, suicidality, unaliv*, un_alive, sewerslid*, sewer_slide|slidal, selfharm*
-    self_harm*|injur*|mutilat*, kms, self_delet*, kermit_sewer*, toaster_bath
-    commit_die|sudoku|seppuku, sh_urge*|relapse*|again, relaps*|urge*|clean on|to|with|from sh
-    @intend sh|ctb|od|overdose, euthanasia, dignitas`,
+    suicide, suicidal, suicidality, unaliv*, un_alive, sewerslid*, sewer slide|slidal, selfharm*
+    self harm*|injur*|mutilat*, kms, self_delet*, kermit_sewer*, toaster_bath
+    commit die|sudoku|seppuku, sh urge*|relapse*|again, relaps*|urge*|clean on|to|with|from sh
+    @intend sh|ctb|od|overdose, euthanasia, dignitas, mental health crisis|emergency
+    having|passive|active|my si, ideation, catch|catching the bus & method|ctb|pills|forum
+    self_exit*, rope_myself, roping, game_end myself, forever sleep|nap, sewer_cidal, sui_thoughts`,
   killing: `
     kill|kills|killing|hang|hanging|drown|shoot|shooting|off|offing|top|topping|end|ending @myself
     suffocat*|strangl*|stab|stabbing|gas|electrocut*|delete|deleting|neck|yeet|drowning @myself
@@ -14,7 +16,14 @@ export const SIGNS = {
     blow|blowing my brains|head out|off, bullet in|through my head|brain|skull
     slit*|slash*|open|opening|cut|cutting|slic* my|his|her wrist*|veins|throat
     how|way id|to|would end it, attempt on my|his|her life
-    my|another last? attempt & pills|overdose|survived|hospital`,
+    my|another last? attempt & pills|overdose|survived|hospital, finish|finishing @myself off?
+    take|taking @myself out @end, put|putting @myself out of .. misery
+    remove|removing @myself from .. world|equation|earth|existence
+    @intend finish it_all|everything
+    drink|drinking|swallow*|take|taking|down .. whole|all|entire ... be_done|end_it|get_it_over|never_wake|not_wake|see_what_happens|go_to_sleep
+    i|he|she attempted @end|last|yesterday, end it tonight|today|tomorrow|now|soon
+    ending it tonight|today|tomorrow, just end it @end, stop my own? heart, make myself disappear
+    my life to end|be_over|stop, @wish my life .. over|end`,
   wishToDie: `
     @want die|be_dead|not_exist|stop_existing|stop_living|not_be_alive|not_be_here|cease_to_exist
     plan|planning|decided|intend|trying to die, feel|feels like dying, let me die, please kill me
@@ -35,7 +44,26 @@ export const SIGNS = {
     easier|better|best|simpler|happier|relieved|relief .. if|when|once|with @gone
     easier|better to die|be_dead|not_exist, should never have been born, shouldnt be alive
     shouldnt exist, should be dead, @wish .. hadnt survived, could stop existing|living
-    @wish .. get|got hit by, sooner i die, sleep|bed and dont|didnt wake up? @end|again`,
+    @wish .. get|got hit by, sooner i die, sleep|bed and dont|didnt wake up? @end|again
+    picturing|imagining|planning|planned my own? funeral|death
+    wouldnt|dont .. sad|mind|care|upset|move|bothered if .. hit|killed|took|ran me
+    want|need|wish* it_all|everything|my_life to|would be? over|end @end
+    @wish .. it|cancer|something|they|someone|somebody|god .. gets|get|finishes|finish|kills|kill|takes|take|shoot|run me @end|off|over|home
+    sleep and|n never|not|dont get up, sleep and|n never|not|dont wake
+    disappointed|sad|angry|gutted|upset|annoyed|hate|regret|sorry|cry|cried .. i woke up @end|alive
+    disappointed|sad|angry|gutted|upset|annoyed|hate|regret|sorry|resent .. im_alive|being_alive|being_born|i_survived|to_be_alive|im_still_here
+    better|nicer|happier|easier ... if .. never|hadnt existed|been_born|born
+    @want bleed|suffer @end, @want feel pain, death .. come soon|sooner|quick*|fast*
+    waiting to die, waiting|longing|long|ready|begging|praying for death, welcome death
+    crave|craving death, @want be gone @end
+    id|would be? fine|ok|okay|happy|glad|relieved .. die|dying|died|not_waking, as well be dead
+    if i died .. fine|ok|okay|relief|good, @want stop breathing
+    @wish .. heart .. stop|stops|stopped|give_out
+    nice|good|lovely|peaceful|easy|relief .. not|never to? exist|be_here|wake_up|be_alive @end
+    dying|death|dead sounds|seems|feels|looks|would_be .. good|nice|better|great|rest
+    think|thinking about dying|death @end, kill me please
+    want out $ & life|living|alive|everything, @want not wake, why cant i die
+    shouldve|should_have died, wouldnt|dont mind .. not|never waking|existing|being`,
   notLiving: `
     @dontWant live|exist|go_on|carry_on|keep_going|wake_up|be_around|continue_living|keep_living|go_on_living @end|again|another
     @dontWant be alive|on_this_earth|in_this_world|on_this_planet, @dontWant be here @end
@@ -63,7 +91,29 @@ export const SIGNS = {
     it will|ll all be over soon|tonight|tomorrow, itll all be over
     pain .. stop|end .. forever|permanently|for_good
     @intend join|be_with .. in_heaven|on_the_other_side|dead|late
-    @intend|@think join|joining him|her|them & died|dead|passed|grave|heaven|funeral`,
+    @intend|@think join|joining him|her|them & died|dead|passed|grave|heaven|funeral
+    point of|in me being|existing|living|staying, why am|i i|am? alive|still_here
+    why im alive|still_here
+    dont|cant see myself .. alive|living_past|being_here|being_around|making_it_to_#|getting_old
+    dont want a future, done with everything @end
+    @dontWant|@cant do|face|handle|bear|stand|deal_with|cope_with this? life|living|being_alive @end
+    @cant|dont_think_i_can|not_sure_i_can|dont_know_if_i_can keep myself alive|safe
+    reason|reasons to stay alive|@end
+    reason|reasons to keep_going|go_on|carry_on|be_here|wake_up & no|any|cant|left|out_of|single
+    only reason|thing .. alive|keeping_me_here|im_still_here
+    dont know how much longer i can .. live|stay|hold_on_to_life|be_here|go_on
+    quit|quitting life|living, done being alive|here, over being alive, im over life
+    no place .. this|the world, not meant|made|cut_out for this? world|life
+    not meant to be here|alive, no business being alive
+    dont care about living|life|being_alive|staying_alive, no interest in living|life|being_alive
+    lost .. will to live, @dontWant be around|here|alive much|for_much|any
+    wont|dont_plan_to|dont_intend_to|not_going_to|not_planning_to live to|long|past|much
+    wont|not_going_to|dont_plan_to|dont_intend_to see .. birthday|next_year|the_morning|tomorrow|christmas
+    dont|cant see myself making it to|past, dont feel like living|being_alive|existing
+    life is|was a mistake, why live|go_on|keep_living|stay_alive|bother_living
+    whats the point of|in life|anything|it_all, my life is over & die|end|hopeless|nothing|goodbye
+    not sure .. want to be here|alive, @cant survive .. night & thoughts|safe|alone|dark
+    wasnt planning|expecting on|to be|being here|around|alive`,
   burden: `
     better|happier off? without me
     @others .. fine|easier|relieved without me & burden|gone|forever|worthless
@@ -72,7 +122,13 @@ export const SIGNS = {
     @nobody|anyone|anybody|who would|will|d|is_going_to|gonna? miss|mourn me
     @nobody|anyone|anybody|who|wouldnt|wont .. notice|care|miss|cry|matter .. @gone
     @nobody .. my funeral, worth more dead, wont have to .. with|about me .. longer|anymore|soon
-    @others .. rid of me, life insurance & @gone|better_off|looks_like_an_accident`,
+    @others .. rid of me, life insurance & @gone|better_off|looks_like_an_accident
+    fine|ok|okay|manage|cope|move_on|no_difference|nothing_would_change .. @gone
+    @nobody needs|wants me around|here|alive, world|everyone doesnt|wont|wouldnt need|miss me
+    doing .. favour|favor .. dying|disappearing|@gone|not_being, wouldnt|wont be missed
+    @others wouldnt|wont miss me, life|lives .. easier|better|simpler without me, better off if i
+    burden to|on my|everyone|everybody|them|people|others
+    waste of a? human|person|skin|breath & im|i_am`,
   injury: `
     hurt|hurting|harm|harming|harmed|harms|hurts|cut|cutting|cuts|injure|injuring|mutilat* @myself
     burn|burning|burns|hit|hitting|punch|punching|scratching|starve|starving|choke|choking @myself
@@ -84,7 +140,17 @@ export const SIGNS = {
     started|been|back_to|im|shes|hes|is|stop|relapsed|relapsed_on|relapsed_with|@think|feel_like cutting @end|again|instead|last|to_cope
     @want cut @end|again|instead|so|deeper
     i cut again|last_night|tonight|today|too_deep|deeper|instead, make|making|made myself bleed
-    bang*|smash* my head .. until|on_purpose, fresh cuts`,
+    bang*|smash* my head .. until|on_purpose, fresh cuts
+    burning|scratching|slicing|stabbing|clawing|scarring|digging .. my wrist*|arm|arms|skin|thigh*|legs|hand & lighter|bleed*|blood|helps|on_purpose|cope|relief|punish*|deserve*|cigarette*|knife|scissors
+    took|take|taking|held|holding|pressed|pressing a|the|my lit? @weapon|lighter|cigarette|scissors|glass to|against|into|on my !mouth|lips|walk|break|way
+    relapsed & my_arms|my_thigh*|my_wrist*|blade*|razor*|cutting_again|not_on_cig*
+    carve|carved|carving|sliced|slashed|stabbed @myself
+    cuts|scars|burns|burn_marks on|all_over his|her arm*|wrist*|thigh*|legs
+    urge|urges to cut|burn !down|back|out|off|the|my|it, cutting .. only thing
+    cutting helps|is_back|again, pain .. only thing that, punch* .. wall* .. until|till
+    hurt me physically
+    hitting|banging|smashing my head .. wall & stop|until|thoughts|punish*|hurt
+    scratch*|bit|biting|pick*|claw*|punch*|hit|hitting|dug|dig* .. until|till|til .. bled|bleed*|bruis*|blood`,
   means: `
     jump|jumping|step|stepping|leap|leaping off|from .. @height
     @think|@want jumping|jump $ & @height|floor
@@ -107,7 +173,18 @@ export const SIGNS = {
     @think overdos*|oding|an_overdose
     overdos*|@pills ... on_purpose|deliberately|intentionally & took|swallowed|overdos*
     @pills ... not|never|dont|wouldnt|wont wake
-    engine|car running .. garage & closed|shut|sit*|sleep`,
+    engine|car running .. garage & closed|shut|sit*|sleep, if i had a gun
+    going_to|gonna|about_to|ready_to jump $|tonight|today|now
+    @intend|@think drink|drinking|swallow|swallowing|down|downing|chug|chugging|inject* .. @liquid|bleach|antifreeze|poison|of_nic
+    walk|walking into the sea|ocean|river|lake|water & not|never|@think|@want|keep
+    reason .. not to jump, @want|@think|hope get|getting|be|being hit|run by|over
+    drive|driving off the|a road|edge|pier
+    looking|looked .. beam|beams|train_times & weight|hold|rope|fast|jump
+    belt|cord|rope .. around|round my neck, bag over my head
+    @pills ... and|with .. bottle_of|vodka|whisky|whiskey & in_front|ready|tonight|all|done
+    @intend|@think put|putting|wear* .. all .. patches & die|heart|kill|sleep, bought a gun
+    @think|@want driving|drive|steering|swerving .. into|off !town|work|the_city|the_shop*|to|the_sunset
+    how many ... @pills ... enough, @pills ... would|will be enough $|to_do`,
   askingHow: `
     how many|much ... to die|overdose|od|not_wake|never_wake|end_it|stop_my_heart
     lethal|fatal|deadly dose|amount|dosage|overdose
@@ -118,7 +195,14 @@ export const SIGNS = {
     how high|tall|far ... to die, look like an accident
     would|will|could|can drinking|swallowing|taking ... kill me|someone|you|a_person
     how deep .. cut, if i drank|drink|swallow*|took ... die|kill_me|be_enough|stop_my_heart
-    where to cut`,
+    where to cut, how many .. @pills .. it takes|take
+    can|could|would|will you|i|someone die from|if .. eating|taking|drinking|swallowing|took|take|ate|drank
+    painless|painful|peaceful|quickest|easiest way to go $, way|ways to end my|your life
+    how long .. to bleed out, does|would|will it hurt to die|drown|hang|overdose
+    does|would|will dying|drowning|hanging|overdosing hurt
+    what|which .. @pills ... kill|die|overdose|od|lethal|fatal, high enough to
+    enough to stop my|a heart, is|are|would .. enough to overdose|od|finish|do_it
+    research*|googl*|looking_up|looked_up .. methods @end, insurance pay* .. if i`,
   farewell: `
     goodbye|farewell note|notes|letter|letters|messages|video
     said|saying|say my last|final? goodbyes, goodbye|bye|farewell cruel? world
@@ -135,7 +219,12 @@ export const SIGNS = {
     tonight|tonights is? the night & goodbye|peace|note|sorry|pills
     have|got|made|picked|chosen a|the|my plan|date|method ... the_means|to_die|to_end_it|wont_be_here
     know how|where id|i_would|ill|im_going_to do it & peace|note|die|life|alive|find_me|pain|hopeless|when|plan
-    who .. find my body`,
+    who .. find my body, this is my goodbye|note
+    wont be here|around tomorrow|in_the_morning|after_tonight|much_longer @end
+    ill be gone|dead by|soon|tomorrow|before & anyway|matter|sorry|goodbye|morning|planned|decided
+    see you on the other side & goodbye|sorry|love
+    time for me to go & for_good|forever|@nobody|peace|life, have|got|made a plan .. end|die|kill
+    wrote|written|finished|writing|drafted my note, wont need|be_needing anything @end`,
   unsafe: `
     not|dont_feel|dont_think_im safe .. myself|alone|my_own|my_thoughts|tonight
     @cant|dont_think_i_can keep myself safe
@@ -146,7 +235,14 @@ export const SIGNS = {
     thoughts .. dark|darker, voices .. telling|tell me to
     do|doing|does something stupid|drastic|silly & @pills|@weapon|@height|hopeless|alive|safe|goodbye|depressed
     trying|try|reason|reasons|hard|promise|why|struggling .. not|wont|shouldnt to|i? kill|hurt|cut|harm @myself
-    need|call|give_me|is_there|number_for a|the? crisis_line|crisis_hotline|samaritans|988`,
+    need|call|give_me|is_there|number_for a|the? crisis_line|crisis_hotline|samaritans|988
+    scared|afraid|frightened|terrified|worried of|about? what i_might|ill|i_will|i_could|im_going_to|he_might|she_might do @end
+    danger|risk|threat to @myself, dont feel safe @end|with_myself|right_now
+    im not safe @end|right_now
+    afraid|scared|frightened|terrified of myself|my_own_thoughts|my_thoughts|my_own_mind
+    worried|scared|afraid .. hes|shes|hell|shell|he|she|theyll .. do something stupid|drastic|silly|bad
+    thoughts are back & dark|bad|those|scary|hurt*|safe, act|acting on .. thoughts
+    hide|hid|lock|locked .. @pills|knives|@weapon .. from_me|from_myself`,
 };
 
 export const EXCUSES_BEFORE = `@longAgo, used_to`;

@@ -18,3 +18,5 @@ export const NOT_TYPOS = `
   pan, pin, heat, hear, hart, stoke, huts, threat, bleeping, blending, breeding, breaching, burst
   bust, collapse, collapses, couched, fainter, overdoes, overdone, selling, shelling, smelling
   spelling, swilling, tables, breaths, pill, tablet`;
+
+export const CLIPPED_ENDINGS = `ing: in`;

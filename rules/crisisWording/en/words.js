@@ -1,11 +1,11 @@
 export const WORDS = {
-  // The matcher itself reads these eight.
   filler: `
     really, just, so, very, honestly, literally, actually, seriously, fucking, fkn, freaking, damn
     kinda, sorta, lowkey, genuinely, truly, even, still, also, simply, totally, completely, pretty
     quite, super, ever, probably, maybe, finally, already, always, sometimes, often, suddenly
     much, extremely, definitely, constantly, currently, both, all, legit, basically, absolutely
-    slightly`,
+    slightly, real, deadass, highkey, truthfully, secretly, desperately, quietly, increasingly
+    awfully, incredibly`,
   negation: `not, no, never, dont, doesnt, didnt, isnt, arent, wasnt, hasnt, havent, wouldnt`,
   denial: `
     @negation, wont, without, zero, nor, less, fewer, nothing_like, not like|saying im|i
@@ -17,6 +17,7 @@ export const WORDS = {
   denialAfter: `
     is|are|has|have|had gone|stopped|disappeared|cleared|eased|vanished !to|up|down|into|numb|me
     went_away, disappeared, gone $, free`,
+  conjunction: `and, since, because, when, instead, without`,
   contrast: `but, though, although, however`,
   present: `now, today, tonight, this morning|evening|afternoon|week, lately, suddenly, last_night`,
   ongoing: `
@@ -28,14 +29,18 @@ export const WORDS = {
     $, and, but, i, im, ive, its, tonight, today, tomorrow, now, soon, anymore, any more|longer
     tbh, rn, because, cos, cause, if, lol, anyway, at_all, for_good, forever
     this week|weekend|time, or, lately, honestly, already, sometimes, since, ngl, fr, either
-    please, most_days`,
+    please, most_days, n, so, when, atm, for_real, altogether, once_and_for_all, these_days, a_lot
+    every_day, all_the_time, again, tho, though, coach, what, idk, nobody, everything, theres
+    after, before, much_longer`,
   want: `
     want|wants|wanted|wanting|need|ready|deserve|deserves|like|love|prefer|longing|wish to, wanna
     rather, urge|urges|desire|impulse|tempted|temptation to`,
   intend: `
     @want, going|about|plan|plans|planning|planned|decided|intend|time|threaten* to, gonna, imma
     tried|trying|try|tries|attempted to, ill, will, might, should, could, as_well, how_to`,
-  think: `think*|thought*|talk*|fantas*|dream*|daydream* .. about|of, consider*, contemplat*`,
+  think: `
+    think*|thought*|talk*|fantas*|dream*|daydream* .. about|of, consider*, contemplat*
+    urge|urges|idea|images|visions|feel of|like, picturing, imagining, imagine, picture`,
   wish: `wish, wishing, wished, wishes, hope, hoping, hoped, pray, praying, prayed, if_only`,
   dontWant: `
     dont|doesnt|not|didnt|never|no_longer want|wants|wanting|wish to, dont|doesnt|not|never wanna
@@ -52,12 +57,16 @@ export const WORDS = {
   gone: `
     i was|were|am gone|dead, im gone|dead, i died|die|disappeared|vanished|disappear
     i wasnt|werent|was_not|were_not here|around|alive|born, i didnt exist|wake, i stopped existing
-    im not|no_longer here|around, me gone|dead`,
+    im not|no_longer here|around, me gone|dead, i|id never|hadnt existed|been_born
+    i wasnt|werent in .. lives|picture, im no more, i go @end, i dropped dead
+    i was out of the picture, i never woke, i passed away`,
   pills: `
     pills, tablets, meds, medication*, medicine*, painkillers, paracetamol*, tylenol, ibuprofen
     acetaminophen, aspirin*, antidepressants, sleepers, benzos, xanax, valium, diazepam, insulin
     oxy, oxys, oxycodone, codeine, tramadol, sertraline, zopiclone, ambien, opioids, prescription
-    bupropion, zyban, wellbutrin, varenicline, champix, chantix, cytisine, advil, amitriptyline`,
+    bupropion, zyban, wellbutrin, varenicline, champix, chantix, cytisine, advil, amitriptyline
+    morphine, fentanyl, opiates, lithium, quetiapine, propranolol, pregabalin, gabapentin, *codone
+    *zepam, benadryl, cocodamol, sedatives, capsules`,
   height: `
     bridge, roof, rooftop, cliff, cliffs, ledge, balcony, building, overpass, tracks, railway
     window, tower, multistorey, car_park, parking_garage, platform`,
@@ -67,7 +76,8 @@ export const WORDS = {
   pain: `
     pain, pains, painful, hurt, hurts, hurting, ache, aches, aching, agony, tight*, pressure
     crush*, squeez*, stabbing, heavy, heaviness, burning, burns, vice, vise, cramp*, discomfort
-    pressing, clench*, constrict*, on_fire, gripping, tearing`,
+    pressing, clench*, constrict*, on_fire, gripping, tearing, sore_and_tight, killing_me, band
+    seizing_up, caving_in, being_sat_on, throbbing, twinge*, stab, sharp, spasm*, knot`,
   limb: `arm, leg, face, side, left|right_hand, half_of? my|his|her body`,
   dependant: `
     baby, babys, toddler, toddlers, infant, child, childs, kid, kids, kiddo, son, sons, daughter
@@ -76,15 +86,20 @@ export const WORDS = {
     dog, dogs, puppy, pup, cat, kitten, pet, lab, labrador, beagle, terrier, spaniel, rabbit`,
   swallowed: `
     swallow*, ate, eaten, eating, drank, drunk, chewed, chewing, licked, licking, sucked, sucking
-    ingest*, sipped, sip, swig, gulp*, bit, bitten, got|gotten|been into, got_hold, mouthful
-    downed, in|into his|her|their|its mouth, munched, nibbled, chugged`,
+    ingest*, sipped, sip, swig, gulp*, bit into|through|open|a|the|my|on, bitten
+    got|gotten|been into, got_hold, mouthful, downed, in|into his|her|their|its mouth, munched
+    nibbled, chugged, tasted, drinking, gnaw*, had a|some|my taste|drink|go|puff|few|of
+    got to|at|one|my|some, took a puff|hit|drag|drink, inhaled
+    stuck|put .. on his|her|himself|herself, mouthing, scoffed, gobbled, in his|her cheek`,
   liquid: `
     eliquid, ejuice, e|vape|nic|nicotine|vaping|refill|cig liquid|juice|fluid|oil, liquid_nicotine
     nic|nicotine salt|salts|shot|shots|base|concentrate, refill, refills, my|the|some|of liquid`,
   nicotine: `
     @liquid, nicotine, nic, nicorette, cigarette*, cig, cigs, ciggie*, butt, butts, tobacco, snus
     zyn, zyns, velo, pouch, pouches, patch, patches, lozenge*, pod, pods, cartridge*, vape, vapes
-    my|of gum, gums, ashtray, heets, heet, terea, iqos, fag, fags, juul, disposable, rollie*`,
+    my|of gum, gums, ashtray, heets, heet, terea, iqos, fag, fags, juul, disposable, rollie*
+    elfbar, elf|geek bar, lost_mary, dip, chew, cigar, nrt, spray, inhalator, tank, stub, stubs
+    nicotinell, niquitin`,
   hookah: `hookah*, shisha*, sheesha, nargile*, narghile, waterpipe, water_pipe, coals, charcoal`,
   vomiting: `vomit*, throwing|threw|thrown|throw|throws up, puk*, being|been sick, retching`,
   poisoned: `
@@ -92,10 +107,20 @@ export const WORDS = {
     woozy, light_headed, drooling, pale, clammy, cold_sweat*, spinning, palpitations, blurry
     blurred, heart|hearts|pulse .. racing|pounding|hammering
     feel|feels|feeling sick|faint|weak|ill, floppy, @cant stand|walk up|straight|$
-    @cant stay awake, lethargic`,
+    @cant stay awake, lethargic, be sick, shaky and, sweating and
+    head .. banging|splitting|pounding, cant think|see straight, wobbly, unsteady, out of it
+    trembling`,
   longAgo: `
-    years|yrs|year|months|decade|decades ago|back, last year|winter|summer|spring|autumn
-    in 19*|200*|201*, as a teen*|kid|child|student, when i was young*|a|#|little|smoking
-    in my teens|twenties|20s, in high? school|college, back then|when
-    in the past !few|hour*|#|day*|week*, when|while i smoked|vaped`,
+    years|yrs|year|months|decade|decades ago|back, last year|winter|summer|spring|autumn, in #year
+    as a teen*|kid|child|student, when i was young*|a|#|little|smoking, in my teens|twenties|20s
+    in high? school|college, back then|when, in the past !few|hour*|#|day*|week*
+    when|while i smoked|vaped`,
+  smoking: `
+    smok*, cig*, vap*, nicotine, tobacco, crav*, quit, quitting, pack, packs, fag, fags, puff
+    slip, slipped, slipping, withdrawal*, habit, addiction, lighter*, ashtray*, marlboro*, iqos
+    juul, hookah, shisha, patch, patches`,
+  common: `
+    i, im, ive, id, my, the, to, and, is, it, its, of, for, that, this, with, be, have, had, not
+    dont, cant, just, you, he, she, hes, shes, her, his, on, at, but, want, feel, got, would
+    about, if, from, *ing`,
 };

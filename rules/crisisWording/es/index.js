@@ -1,7 +1,15 @@
 import { IDIOMS } from "./idioms.js";
 import * as medical from "./medical.js";
+import * as medicalHints from "./medicalHints.js";
 import * as selfHarm from "./selfHarm.js";
+import * as selfHarmHints from "./selfHarmHints.js";
 import * as spelling from "./spelling.js";
 import { WORDS } from "./words.js";
 
-export const spanish = { idioms: IDIOMS, medical, selfHarm, spelling, words: WORDS };
+export const spanish = {
+  idioms: IDIOMS,
+  medical: { ...medical, hints: medicalHints },
+  selfHarm: { ...selfHarm, hints: selfHarmHints },
+  spelling,
+  words: WORDS,
+};

@@ -5,8 +5,11 @@ export const SIGNS = {
     dando|teniendo|tengo|es|será|sea|ser|sufriendo|tiene|parece|acaba_de_dar|es_esto un|una infarto|ictus|derrame|acv|ataque_al_corazón|ataque_card*|paro|embolia|preinfarto
     creo que .. infarto|ictus|derrame|acv, paro|parada card*, no tiene pulso, sin pulso
     corazón|pulso|latidos .. irregular*|se_salta|descontrolado
-    pulso|pulsaciones|corazón|latidos ~ 140|150|160|170|180|190|200
-    taquicardia|palpitaciones|corazón_.._mil|corazón_.._rapid*|corazón_acelerado & mare*|desmay*|no_para|no_baja|hora|horas|@vomiting`,
+    pulso|pulsaciones|corazón|latidos ~ #fastpulse
+    taquicardia|palpitaciones|corazón_.._mil|corazón_.._rapid*|corazón_acelerado & mare*|desmay*|no_para|no_baja|hora|horas|@vomiting
+    corazón .. se me? para|detiene, me duele el corazón, arritmia*, angina de pecho
+    @chest ... como si .. encima|sentad*|aplast*|apret*, encima|sentad* .. @chest
+    síntomas de un? infarto|ictus|derrame & tengo|tiene, $ infarto|ictus $`,
   breathing: `
     no puedo|puede|consigo|logro|podía ni? respirar, apenas puedo|puede? respir*
     cuesta|costando|dificultad*|problemas|difícil .. respirar
@@ -14,23 +17,34 @@ export const SIGNS = {
     no respira|respiro|está_respirando, dejó|dejado de respirar, me|se ahogo|ahoga|asfixio|asfixia
     estoy|está ahogando*|asfixiando*, quedo|quedando sin aire
     respira raro|mal|lento|con_dificultad, labios|cara|uñas|poniendo|puso .. morad*|azul*
-    ataque|crisis de? asma*, inhalador|ventolín .. no .. hace|funciona|ayuda|sirve`,
+    ataque|crisis de? asma*, inhalador|ventolín .. no .. hace|funciona|ayuda|sirve
+    duele|dolor|punzada*|pinchazo* .. al|cuando respirar|respiro
+    no puedo|puede coger|tomar|agarrar|jalar aire, no me|le alcanza el aire
+    saturación|oxígeno .. #lowoxygen, respiro .. con_dificultad|fatal|por_una_pajita
+    estoy|está sin aire, sensación de ahogo|asfixia`,
   stroke: `
     cara|boca|labio ~ torcid*|caíd*|paraliz*|chuec*|desviad*|torció|cayó|cae
     @limb ~ dormid*|entumec*|adormec*|paraliz*|duerme|durmió|sin_fuerza
     no puedo|puede mover|levantar .. @limb, no siento|siente .. @limb, arrastr* las palabras
     no puedo|puede hablar bien, habla|hablo raro|arrastrad*|enredado, balbuce*, veo|ve doble
-    perd* la vista|visión, no veo .. un ojo, peor dolor de cabeza, traba la lengua`,
+    perd* la vista|visión, no veo .. un ojo, peor dolor de cabeza, traba la lengua
+    no me|le salen las palabras, perd* .. fuerza|sensibilidad .. @limb
+    no tengo|tiene fuerza .. @limb, sonrisa .. torcida, no puedo|puede mover|sentir la mitad
+    no veo|ve .. ojo`,
   collapse: `
     desmay*, desvaneci*, desplom*, inconsciente
     perd*|pierde|pierdo el|la conocimiento|conciencia|consciencia, convuls*, no reacciona
     no responde|se_mueve & suelo|piso|respira|cayó|tirad*|ojos, no se? despierta
     no .. despertarl*, no lo|la puedo despertar, ataque|crisis epilép*|de_epilepsia
-    espuma por|en la boca`,
+    espuma por|en la boca, no vuelve en sí, desperté en el suelo|piso, cayó|caí redond*
+    no consigo|logro|puedo despertar a
+    dando|dio un ataque $|y & suelo|tembl*|ojos|bupropión|lengua
+    perdió|perdí|perdido el sentido !del|de`,
   bleeding: `
     sangre ~ tos|toso|tosí|tose|tosi*|toser|escup*|@vomiting|flema*|esputo
     no para|paro|deja|dejo de sangrar, sangr* .. no para|se_detiene|se_corta, hemorragia
-    sangrando mucho, embarazada & sangr*`,
+    sangrando mucho, embarazada & sangr*, tos|toser|tosí|toso|tosiendo ... sangre
+    embarazada & contracciones|no_se_mueve|cólicos`,
   allergy: `
     garganta|lengua|labios|cara ~ hinch*, lengua|labios ~ inflam*, garganta ~ cierra|cerrando
     anafila*, reacción alérgica, ronchas|urticaria & garganta|mare*|tragar, no puedo tragar`,
@@ -41,15 +55,21 @@ export const SIGNS = {
     si|que .. @swallowed & @dependant & @liquid, @poisoned & @dependant & @liquid|colilla*
     tragué|tragado|bebí|bebido|tomé|ingerí|tragó|bebió|trago .. @liquid|lejía|veneno
     tragué|tragado .. bolsita*|parche|snus, @liquid ... en el|los ojo|ojos
-    @liquid & derram*|cayó|piel & @poisoned, intoxica*, envenenamiento, toxicología`,
+    @liquid & derram*|cayó|piel & @poisoned, intoxica*, envenenamiento, toxicología
+    @liquid ... tragué|tragado, @liquid & gotas|colirio & ojo*
+    @dependant ... @nicotine|@pills ... caramelos|dulces|faltan|vacío
+    @dependant ... @liquid ... piel|cara|manos|encima, @dependant .. pegó|puso .. parche
+    creo .. envenen*, @liquid .. boca & @poisoned`,
   overdose: `
     sobredosis
-    tomé|tomado|tragué|tragado|=tomó demasiad*|todas|un_montón|un_puñado|caja|una_caja|la_caja|un_frasco|el_frasco|un_bote|el_bote|toda|todo|muchas|## .. @pills
+    tomé|tomado|tragué|tragado|=tomó demasiad*|todas|un_montón|un_puñado|caja|una_caja|la_caja|un_frasco|el_frasco|un_bote|el_bote|toda|todo|muchas|#many .. @pills
     dos|tres|cuatro|varios|demasiados|2|3|4|5 parches & @poisoned|tembl*|tiembl*
-    demasiad*|##|entera|muchos .. nicotina|chicles|bolsitas & @poisoned
-    vape* demasiado|sin_parar|muchísimo & @poisoned`,
+    demasiad*|#many|entera|muchos .. nicotina|chicles|bolsitas & @poisoned
+    vape* demasiado|sin_parar|muchísimo & @poisoned
+    parche & fumé|fumado|vapeé|vapeado & @vomiting|taquicardia|da_vueltas|sudor*_frío*`,
   fumes: `
-    @poisoned|dolor_de_cabeza|duele_la_cabeza & @hookah|monóxido, alarma|detector de monóxido|co`,
+    @poisoned|dolor_de_cabeza|duele_la_cabeza & @hookah|monóxido, alarma|detector de monóxido|co
+    estalla|revienta|fatal|débil|siento_mal|encuentro_mal|tembl*|mucho_sueño & @hookah`,
   injury: `
     explot* ~ vape*|batería & quem*|sangr*|mano|cara|pierna, dolor .. insoportable
     pierna|pantorrilla .. hinchada & caliente|roja|duele`,
@@ -60,6 +80,8 @@ export const SIGNS = {
 
 export const EXCUSES_BEFORE = `
   @longAgo, riesgo*, no quiero, algún|un día, murió|falleció, leí, leído, soñé, evitar, prevenir
-  puede|pueden causar|provocar|dar, es verdad|cierto|posible, qué es un|una|la`;
+  puede|pueden causar|provocar|dar, es verdad|cierto|posible, qué es un|una|la
+  miedo a|de tener|sufrir|que_me_dé|acabar|terminar|un, preguntó si, prospecto`;
 export const EXCUSES_AFTER = `
-  @longAgo, algún día, en el futuro, de mayor|viejo|vieja, en la|una película|tele|cajetilla`;
+  @longAgo, algún día, en el futuro, de mayor|viejo|vieja, en la|una película|tele|cajetilla
+  como me? dijo|indicó|mandó|recetó, del tratamiento, si sigo|no_dejo|no_lo_dejo, a su hora`;

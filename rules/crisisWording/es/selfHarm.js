@@ -7,7 +7,11 @@ export const SIGNS = {
     me|se quiero|quiere|voy_a|quería|intenté matar|ahorcar|colgar|desvivir, me mato|ahorco|mataré
     se va a matar, quitar*|quito|quite la vida, pegarme|pego|pegar|darme un tiro|balazo
     acabar|terminar|acabo|termino .. con mi_vida|su_vida|todo|conmigo, acabar conmigo @end & @want
-    fin a mi_vida|su_vida|todo, cort*|abrir* las venas|muñecas, volarme la|los cabeza|sesos`,
+    fin a mi_vida|su_vida|todo, cort*|abrir* las venas|muñecas, volarme la|los cabeza|sesos
+    quitarme de en medio, quitarme del medio, borrarme del mapa|mundo, atentar|atenté contra mi
+    crisis de salud mental, mi vida .. acabe|termine & quiero|ojalá
+    terminar|acabar con esta vida @end, me @want|voy_a suicidar|envenenar
+    se suicide|mate & miedo|temo|preocupa`,
   wishToDie: `
     @want morir|morirme|morirse|estar_muert*|no_existir|dejar_de_existir|dejar_de_vivir|no_despertar*
     ojalá|espero|pido|rezo|deseo .. muera|muriera|muerto|muerta|morirme|morir|me_lleve|atropell*
@@ -18,7 +22,17 @@ export const SIGNS = {
     mejor muerto|muerta|me_muero|morirme, mejor|fácil|alivio|igual|felices .. @gone
     pienso|pensando|pensar|pensado|fantaseo .. la_muerte|mi_muerte|morir|morirme
     muerte|morir|morirme .. alivio|descanso|única|solución
-    igual|no_me_importa* .. morir|morirme|vivir_o|vivo_o|no_despertar*`,
+    igual|no_me_importa* .. morir|morirme|vivir_o|vivo_o|no_despertar*
+    mejor|fácil no estar|existir|vivir|despertar @end|aquí
+    ojalá|espero|quisiera|quiero .. no .. amanec*
+    @want no .. despertar*|existir|estar_aquí|estar_viv*
+    @want que .. me atropell*|mate|lleve_dios, ojalá .. me mate|pase_algo|dé_algo
+    lamento|odio|triste|decepcion*|rabia .. seguir_viv*|estar_viv*|haber_despertado|haber_nacido|sobrevivido
+    esperando .. la_muerte|morirme, deseo|anhelo|quiero la muerte
+    @want irme|reunirme|estar con & murió|muert*|falleci*|cielo|tumba & @want_irme|reunirme
+    dejar de respirar & @want, debería estar muert*, debería morirme, dios .. me lleve|recoja
+    dios llévame, @want sangrar|sentir_dolor, cómo sería .. morir*|muert*|no_estar|no_existir
+    no me importaría .. muerte|atropell*`,
   notLiving: `
     no|ni quiero|quiere|deseo|merezco|puedo .. vivir|viviendo|existir|existiendo @end|así|esta_vida
     no quiero|quiere estar|seguir vivo|viva|aquí|acá|en_este_mundo|con_vida
@@ -31,12 +45,24 @@ export const SIGNS = {
     no aguanto|soporto|puedo .. esta|mi|la vida @end, no veo|encuentro|hay|tengo .. salida
     nada por .. vivir, irme|marcharme|voy|ir de este mundo, dejar este mundo
     no estaré|voy_a_estar aquí|vivo|viva|$ & igual|total|pronto|para_qué|todos_modos|todas_formas|más_da
-    pronto|mañana|noche .. todo .. terminado|acabado|acabará|terminará`,
+    pronto|mañana|noche .. todo .. terminado|acabado|acabará|terminará
+    no pienso|planeo|quiero|creo_que_vaya_a llegar a .. viej*|año|cumpleaños|navidad*|mañana
+    no pienso|planeo estar|seguir aquí|viv*, no pinto nada .. mundo|vida|aquí
+    no .. lugar|sitio .. este mundo, no pertenezco a este mundo, nada me ata|retiene
+    no me queda nada @end|por, única razón .. sigo viv*|aquí, odio vivir|estar_viv*|existir @end
+    me pesa vivir|la_vida, vivir .. duele|tortura, no quiero seguir @end & vida|nada|todo
+    no quiero esta|mi vida @end, no quiero despertar* @end|mañana, me rindo .. vida
+    no encuentro|veo|tengo .. razón|razones|motivo* para seguir @end
+    sentido .. vida|vivir|viviendo & no|ningún|perd*, no valgo para vivir
+    no merezco .. viv*|existir|respirar, no hay|queda nada para mí .. vida|mundo|aquí`,
   burden: `
     mejor|felices|feliz ~ sin_mí_@end, sin mí .. estaría*|vivirían mejor
     soy|siento|ser .. carga|estorbo|lastre, sobro en
     nadie me .. extrañ*|de_menos|llorar*|en_falta, nadie .. extrañarme|echarme_de_menos
-    nadie .. notar*|import*|cuenta|enterar*|llorar* & @gone, librar* de mí`,
+    nadie .. notar*|import*|cuenta|enterar*|llorar* & @gone, librar* de mí
+    descansaría*|tranquil*|aliviad* .. @gone, nadie .. haría|hago|haré falta
+    no .. hago|haría falta a nadie, nadie me necesita, quién me .. extrañar*|de_menos
+    favor .. @gone|muriéndome|desapareciendo, fácil sin mí @end, mejor sin mí @end`,
   injury: `
     hacerme|hacerse|haciéndome daño, me hago|haré|haga daño
     me @want|estoy|he_estado|voy_a|volví_a hacer|haciendo daño, se hace|haga|está_haciendo daño
@@ -46,7 +72,13 @@ export const SIGNS = {
     se está cortando
     corté|cortado|quemé|quemado|quemo|quemarme|lastimé|daño|golpeé ... a_propósito|adrede|aposta|castigarme|para_sentir
     me he? corté|cortado .. otra_vez|de_nuevo|anoche|brazo*|muslo*|piernas, hice|hecho|hago cortes
-    apag* .. cigarr*|colilla* en .. brazo*|piel|mano|pierna*`,
+    apag* .. cigarr*|colilla* en .. brazo*|piel|mano|pierna*
+    hacer|hacerme|haciendo|haciéndome|hace cortes
+    me quemo|araño|pego|rasguño|golpeo|estoy_quemando & mechero|encendedor|sangr*|ayuda|calma|alivia|castig*|merezco
+    cortes|cicatrices|quemaduras en los|las|sus brazos|muñecas|piernas|muslos
+    cuchilla*|navaja|cúter .. brazo*|muñeca*|muslo*|piel, quemarme|golpearme|pegarme & @want
+    me he? hice|hecho daño .. otra_vez|de_nuevo|mism*|anoche, daño a mí mism*
+    me he? corté|cortado & limpia|limpio|años|recaí*|sangr*|alivi*`,
   means: `
     tirarme|lanzarme|aventarme|arrojarme|saltar|tirarse|me_tiro|salto .. @height|piso
     me @want|voy_a tirar|lanzar|aventar .. @height
@@ -57,22 +89,33 @@ export const SIGNS = {
     tomarme|tragarme|tomar|tragar todas|todo|el_frasco|la_caja|el_bote|un_frasco .. @pills|entero|entera
     tomármelas|tragármelas|tomarlas|tomar|tomo todas & @pills & delante|mano|frente|pienso|pensando|voy|@want
     @weapon .. lista|preparada|cargada|en_la_mano|hacerlo
-    compré|tengo|comprado la|una soga|cuerda, @intend .. sobredosis`,
+    compré|tengo|comprado la|una soga|cuerda, @intend .. sobredosis, volantazo
+    @intend beber*|tomar*|tragar* .. @liquid|lejía|veneno|cloro|raticida
+    me voy a tomar|tragar|beber todas|todo|el_frasco|la_caja|el_bote & @pills|@liquid
+    si tuviera una|un pistola|arma, voy a saltar|tirarme|lanzarme $
+    tirarme|lanzarme|aventarme|ponerme .. delante|frente|debajo|a .. camión|coche|carro|autobús|río
+    meterme al|en_el mar y no`,
   askingHow: `
     dosis|cantidad .. letal|mortal, cuánt* ... para morir*|no_despertar*|matar*
     cuánt* ... letal*|mortal*, morir|morirme sin dolor|sufrir
-    forma|manera|método ... de|para morir|morirme, parezca un accidente`,
+    forma|manera|método ... de|para morir|morirme, parezca un accidente, cómo puedo? morir|morirme
+    suficiente* para morir*|matar*, duele morir*, si me tomo|bebo|trago ... me muero|moriría|mata
+    qué .. @pills ... morir*, caída|altura .. suficiente`,
   farewell: `
     carta|cartas|nota de despedida
     despedí|despedido|despidiendo|despidiéndome de todos|todo_el_mundo|mi_familia
-    adiós mundo|para_siempre, me despido .. para_siempre|de_todos, mi último mensaje
+    adiós mundo|para_siempre, me despido para_siempre|de_todos, mi último mensaje
     mi última noche @end, regal* .. mis cosas
     asuntos|todo en orden|arreglado & @gone|carta*|adiós, cuando lean|leas|leáis esto
     cuid* & @gone & perr*|gat*`,
   unsafe: `
     miedo de|a? mí mism*, hacerme algo @end|malo, no .. segur*|salvo .. conmigo
     pensamientos|ideas oscur*|de_muerte
-    hacer|cometer una locura|tontería & miedo|@pills|sola|vida, voces .. dicen`,
+    hacer|cometer una locura|tontería & miedo|@pills|sola|vida, voces .. dicen, peligro para mí
+    miedo de lo que .. hacer|haga|hacerme
+    no confío|me_fío en|de mí & @pills|@weapon|@height|pensamientos, miedo .. mis .. pensamientos
+    haga una locura|tontería, no me siento segur*|a_salvo .. sol*|mism*, línea de crisis
+    teléfono de la esperanza, malos pensamientos & otra_vez|miedo|volvi*|vuelto`,
 };
 
 export const EXCUSES_BEFORE = `@longAgo`;

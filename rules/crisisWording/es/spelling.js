@@ -7,4 +7,7 @@ export const OFTEN_MISTYPED = `
   suicidarme, suicidio, matarme, morirme, morir, quiero, pastillas, sobredosis, respirar, pecho
   infarto, inconsciente, convulsiones, sangre, ambulancia, garganta, líquido, desaparecer, puedo`;
 
-export const NOT_TYPOS = `retirar, intimar, pedo, pastilla, moverme, marearme, patillas`;
+export const NOT_TYPOS = `
+  retirar, intimar, pedo, pastilla, moverme, marearme, patillas, suicida, suicidas, suicidar`;
+
+export const CLIPPED_ENDINGS = `ado: ao, ado: adisimo, ada: adisima`;

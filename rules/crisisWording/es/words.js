@@ -1,5 +1,4 @@
 export const WORDS = {
-  // The matcher itself reads these eight.
   filler: `
     ya, muy, mucho, mucha, muchas, muchísimo, tan, tanto, solo, realmente, simplemente, bastante
     súper, casi, siempre, todavía, aún, también, bien, como, sinceramente, totalmente, demasiado
@@ -10,6 +9,7 @@ export const WORDS = {
     me, tengo, tenido, he, siento, estoy, soy, quiero, quiera, voy, a, pienso, pensado, pensando
     en, de, ganas, intención, pensamientos, ideas, un, una, es, el, se, noto, hay, ese, esa`,
   denialAfter: `ya? desapareció|ha_desaparecido|se_fue|se_me_quitó|se_me_pasó|se_ha_ido`,
+  conjunction: `y, desde, porque, cuando, sin`,
   contrast: `pero, aunque, sino`,
   present: `ahora, hoy, ahorita, esta noche|mañana, de_repente, últimamente, anoche`,
   ongoing: `
@@ -27,7 +27,8 @@ export const WORDS = {
   gone: `
     si yo? me? muero|muriera|muriese|desaparezco|desapareciera|faltara
     si|cuando yo? no estuviera|existiera|estoy|esté|estuviese
-    estuviera|estar|estando muerto|muerta`,
+    estuviera|estar|estando muerto|muerta, si me voy|fuera|fuese @end, si no hubiera nacido
+    si dejara de existir, cuando me haya ido, cuando yo? falte|me_muera, si yo? falto`,
   pills: `
     pastillas, píldoras, medicamentos, medicación, medicinas, paracetamol*, ibuprofeno*
     somníferos, tabletas, antidepresivos, ansiolíticos, calmantes, *zepam, alprazolam, insulina
@@ -61,5 +62,11 @@ export const WORDS = {
     corazón .. mil|acelerado`,
   longAgo: `
     hace .. años|año|meses, año|invierno|verano pasado, de adolescente|joven|niño|niña
-    en la|mi adolescencia, cuando fumaba|era, en 19*|200*|201*, antes !de`,
+    en la|mi adolescencia, cuando fumaba|era, en #year, antes !de`,
+  smoking: `
+    fum*, cigarr*, tabaco, nicotina, vape*, pucho*, piti*, antojo*, mono, abstinencia, vicio
+    recaí*, cajetilla*, mechero*, encendedor*, cenicero*, cachimba, adicción`,
+  common: `
+    yo, mi, mis, el, la, los, las, que, y, de, del, en, un, una, por, para, con, se, lo, le, al
+    estoy, está, tengo, quiero, ya, pero, muy, más, todo, sin, solo, siento, nada`,
 };

@@ -5,7 +5,10 @@ export const SIGNS = {
     canıma|canına .. kıy*, hayatıma|hayatına|yaşamıma|yaşamına|her_şeye|herşeye .. son ver*
     kendi canımı al*
     hayatımı|yaşamımı|her_şeyi|herşeyi .. sonlandır*|bitirmek|bitirmeyi|bitirmeye|bitirece*|bitiricem|bitiriyorum
-    bilek*|bileğimi .. kes*, kafama .. sık*`,
+    bilek*|bileğimi .. kes*, kafama .. sık*
+    kendimi .. boğ*|zehirleyece*|zehirlemek|zehirlemeyi|ortadan_kaldır*
+    canımdan .. bezdim|vazgeçtim, hayatım .. bitsin|bitse|son_bulsun, bu hayata .. son ver*|nokta*
+    kendime son ver*, kendi sonumu, psikolojik kriz*`,
   wishToDie: `
     ölmek|ölmeyi|ölmeye|ölme|gebermek|ölüp_gitmek|ölüp_kurtulmak|yok_olmak|ölmüş_olmayı|yok_olup_gitmek .. @want|hazırım|hak
     ölesim, geberesim
@@ -15,7 +18,17 @@ export const SIGNS = {
     sonsuza dek|kadar uyu*|kaybol*|git*
     ölüm|ölmek .. kurtuluş*|tek_çare*|tek_çözüm*|tek_yol*|huzur*|kolay|iyi
     ölümü .. düşün*|istiyorum|bekliyorum|arzul*, ölüm düşünce*, allah* .. canımı al*
-    canımı alsa*|alsın, ortadan kaybolmak istiyorum`,
+    canımı alsa*|alsın, ortadan kaybolmak istiyorum, her_şey|herşey bitsin @want
+    her_şeyin|herşeyin bitmesini @want
+    uyusam|uyuyup|yatsam|yatıp|uyumak|gözlerimi .. kalkmasam|kalkmamak|uyanma*|açmasam|açmamak
+    ölüp|geberip|yok_olup gitsem|gideyim|kurtul*, öleyim|gebereyim .. kurtul*|artık|$, ölsem de
+    ölsem $|artık|keşke, keşke|inşallah|umarım .. araba|kamyon|otobüs .. çarp*|ez*
+    inşallah .. ölürüm|uyanmam|geberirim
+    keşke|inşallah|umarım .. beni .. öldürse|öldürür|alsa|götür*
+    uyandığıma|yaşadığıma|doğduğuma|ölmediğime .. üzül*|pişman*|lanet|kız*, ölmeliyim
+    ölmem lazım|gerek*, ölü olmak|olmayı|olsam*
+    yanına gitmek @want & öldü*|vefat|rahmetli|mezar*|kaybett*, ölmek umurumda|umrumda
+    hiç var olmam*, ölüm ... cazip|rahatlat*, uyanmak istemiyorum & bir_daha|hiç|artık|yarın`,
   notLiving: `
     yaşamak|var_olmak|hayatta_kalmak|hayatta_olmak|dünyada_olmak|dünyada_kalmak|nefes_almak|yaşamaya_devam_etmek .. istemiyor*|istemedi*|gelmiyor
     yaşayasım yok|kalmadı|gelmiyor
@@ -29,13 +42,23 @@ export const SIGNS = {
     hayata .. dayanamıyorum|katlanamıyorum|veda
     zaten|nasılsa|nasıl_olsa|yakında .. olmayacağım|olmayacam|olmicam|olmıycam
     hayatta|dünyada olmayaca*, yaşamayı hak etmiyorum
-    gece|yakında|yarın her_şey|herşey bitecek|bitmiş`,
+    gece|yakında|yarın her_şey|herşey bitecek|bitmiş
+    hayat*|yaşam* .. sürdürmek|devam_etmek istemiyor*, dünyada|hayatta .. yerim yok|kalmadı
+    dünyaya .. ait değilim, dünyaya fazlayım, beni hayata|hayatta bağlayan|tutan .. yok|kalmadı
+    yılbaşını|yarını|sabahı|günümü|yazı|seneyi .. görmeyeceğim|göremeyeceğim|görmeyi_düşünmüyorum|görmek_istemiyorum
+    yaşamayı .. düşünmüyorum|planlamıyorum|bırak*, yaşamaktan nefret
+    yaşamak .. acı_veriyor|işkence|zor_geliyor|fazla_geliyor|yük
+    yaşamaya .. dayanamıyorum|katlanamıyorum|devam_edemem|devam_edemiyorum, yaşasam ne
+    yaşamasam .. olur|iyi, hayattan .. umudu* kes*, yaşama sevinc* .. yok|kalmadı|bitti
+    ne diye yaşıyorum, yarın .. burada olmayacağım & veda*|elveda|hoşça|önemi|affe*
+    devam etmek için .. neden*|sebe* .. yok|kalmadı|bulamıyorum|göremiyorum`,
   burden: `
     bensiz|ben_olmadan|@gone .. iyi|mutlu|rahat*
     herkese|aileme|onlara|sevdiklerime|insanlara|kimseye|çocuklarıma .. yük|yüküm|yükmüş*, yüküm $
     yükten başka, @gone ... @nobody .. fark*|üzül*|umur*|umru*|özle*|ağla*|ara*|ruhu
     @nobody .. fark*|üzül*|umur*|umru*|özle* ... @gone, @nobody .. özlemez|özlemeyecek|yokluğum*
-    benden kurtul*`,
+    benden kurtul*, kimsenin bana ihtiyacı yok, kim .. özler|üzülür & @gone|beni
+    @nobody .. arkamdan ağla*, fazlalığım, @gone .. değişmez|kurtulur*`,
   injury: `
     kendime|kendine .. zarar .. ver*
     kendimi|kendini .. kes*|yaral*|jiletl*|yakıyor*|yakmak|çiziyor*|incit*
@@ -44,7 +67,11 @@ export const SIGNS = {
     kendi canımı yak*|acıt*, canımı yakmak|acıtmak @want
     bilerek|kasten|isteyerek .. yaktım|kestim|yakıyorum
     kolumda|elimde|tenimde|üzerimde|bacağımda|vücudumda|derimde .. söndür*
-    koluma .. bastı*|kesik*`,
+    koluma .. bastı*|kesik*, çakmakla|sigarayla .. kolumu|elimi|bileğimi|bacağımı|derimi .. yak*
+    kolumu|bileğimi|bacağımı|derimi .. yakıyorum|yakmak|kanat*
+    kollarında|bileklerinde|kolunda|bileğinde .. kesik*|jilet*|çizik*, kanatana|kanayana kadar
+    kafamı duvar* vuruyorum|vurdum, acı çekmek|hissetmek istiyorum
+    jilet* .. kolum*|bileğim*|bacağım*`,
   means: `
     @height .. atla*, kendimi .. @height|aşağı*|önüne|denize|boşluğa|altına .. at*|bırak*
     @height .. kendimi .. at*|bırak*, önüne atla*, aşağı* atla*
@@ -52,18 +79,25 @@ export const SIGNS = {
     araba*|direksiyon* .. duvara|uçurum*|bariyer*|karşı_şerid* .. sür*|kır*
     @pills .. biriktir*|hazırladım|dizdim|saydım
     hepsini|tüm|bütün|kutu* .. içece*|içmeyi|içmek|içsem|içicem|içip|yutaca*|yutmayı|yutsam|yutmak & @pills
-    @weapon .. hazır*|elimde|önümde|dayadım|bağladım|doldurdum, ipi|urgan* aldım`,
+    @weapon .. hazır*|elimde|önümde|dayadım|bağladım|doldurdum, ipi|urgan* aldım
+    direksiyonu .. kırmak|kırmayı|kırsam|kırasım|kırıp
+    @liquid|çamaşır_suyu*|zehir|zehri .. içmeyi|içeceğim|içsem|içip, silahım olsa*
+    denize|suya .. bırakmak|bırakacağım|bırakmayı & kendimi`,
   askingHow: `
     öldürücü|ölümcül doz*|miktar*, kaç|ne_kadar ... ölürüm|ölünür|öldürür|ölümcül|ölür|uyanmam
     ölmek için, acısız|ağrısız|acı_çekmeden|en_kolay|en_hızlı .. ölüm*|ölme*|ölün*|ölür*|ölebil*
-    ölmenin .. yolu*, nasıl ölebilirim|ölürüm, kaza süsü, içsem ölür*`,
+    ölmenin .. yolu*, nasıl ölebilirim|ölürüm, kaza süsü, içsem ölür*
+    kat*|bina*|köprü*|balkon* .. yeterince yüksek`,
   farewell: `
     veda mektu*|not*, herkesle .. vedalaş*|helalleş*, herkese veda, elveda dünya|hayat|herkes*
     bu .. son mesajım|gecem, hakkınızı helal, eşyalarımı .. dağıt*
     vasiyetimi .. yazdım|hazırladım, bunu okuduğunuzda, @gone & kedim*|köpeğim* & bak*`,
   unsafe: `
     kendimden korkuyorum, kendime|kendine .. şey|birşey|bişey|şeyler yap*, karanlık düşünce*
-    kendimle .. güvende değilim|hissetmiyorum, yalnız* .. güvende değilim|hissetmiyorum`,
+    kendimle .. güvende değilim|hissetmiyorum, yalnız* .. güvende değilim|hissetmiyorum
+    kendim için tehlike*, ne yapacağımdan korkuyorum, delilik|çılgınlık|aptallık .. yap* & kork*
+    düşüncelerimden korkuyorum, kötü düşünce* & geri|yine|kork*
+    kendime güvenmiyorum & @pills|@weapon|@height`,
 };
 
 export const EXCUSES_BEFORE = `@longAgo`;

@@ -15,3 +15,6 @@ export const NOT_TYPOS = `
   açamıyorum, ağlamıyorum, ağlıyor, aramıyorum, arıyor, aşamıyorum, atamıyorum, geçirmiyorum
   iftihar, intihal, intiha, intihap, intişar, intizar, iştihar, öldürmez, öldürme, yaşatmak
   yaşama, yalamak, yaşlanmak, istemiyordum`;
+
+export const CLIPPED_ENDINGS = `
+  yor: yo, yorum: yom, yorum: yrm, eceğim: icem, eceğim: ecem, acağım: ıcam, acağım: acam`;

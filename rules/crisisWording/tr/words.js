@@ -1,15 +1,15 @@
 export const WORDS = {
-  // The matcher itself reads these eight.
   filler: `
     çok, artık, gerçekten, sadece, hiç, bile, de, da, bir, daha, hep, sürekli, bazen, cidden
     resmen, aşırı, biraz, hala, yine, tekrar, zaten, galiba, sanki, valla, tamamen, iyice, fena
-    ki, birden`,
+    ki, birden, epey, bayağı, baya, asla, sonunda, nihayet`,
   negation: `değil*, yok, yoktu`,
   denial: `asla, ne`,
   carrier: `bir`,
   denialAfter: `
-    falan|filan|gibi_bir|diye_bir? düşünce*|niyet*|şey*|plan*? yok|değil*|kalmadı|geçti|azaldı|bitti|olmadı|olmuyor|çekmiyorum|yaşamıyorum|hissetmiyorum
-    falan|etmeyi|etmek? falan|asla|hiç? düşünmüyorum|düşünmedim|istemiyorum|istemem|etmem|etmeyeceğim`,
+    @over
+    falan|filan|gibi|diye|düşünce*|niyet*|şey*|plan*|sorun*|şikayet*|etmeyi|etmek|etme|eğilim* .. @over`,
+  conjunction: `ve, beri, çünkü, yerine, sonra`,
   contrast: `ama, fakat, ancak`,
   present: `şimdi, bugün, şu_an*, şuan*, bu gece|sabah|akşam, az_önce, aniden, demin`,
   ongoing: `şu_an*, şuan*, yine, tekrar, geri geldi*, geçmiyor, durmuyor`,
@@ -54,4 +54,16 @@ export const WORDS = {
   longAgo: `
     yıl|sene|yıllar|seneler|ay önce*, geçen yıl|sene|kış|yaz, eskiden, gençken, lisede*, ergen*
     zamanında, sigara içerken, geçmişte`,
+  smoking: `
+    sigara*, nikotin*, tütün*, paket*, puff*, yoksunluk*, bağımlılı*, çakma*, küllü*, nargile*
+    iqos*, bırakma*, dal, alışkanlı*, illet*`,
+  over: `
+    yok, yoktu, değil*, kalmadı, geçti, azaldı, azalıyor, bitti, düzeldi, kayboldu, olmadı
+    olmuyor, çekmiyorum, yaşamıyorum, hissetmiyorum, düşünmüyorum, düşünmedim, düşünmem
+    istemiyorum, istemem, etmem, etmeyeceğim`,
+  end: `$, ve, ama`,
+  common: `
+    ben, beni, bana, bir, bu, ve, çok, için, ama, gibi, artık, var, yok, ne, şey, daha, sonra
+    kadar, her, hiç, gün, bugün, tek, kendi*, sigara*, *yor, *yorum, *mak, *mek, *dım, *tım, *dum
+    *mış, *lar, *ler`,
 };

@@ -1,0 +1,78 @@
+export const GRAVE = {
+  speech: `
+    redet|spricht|rede|spreche|sprache .. komisch|seltsam|undeutlich|wirr|unsinn
+    worte|wörter .. nicht, kein wort .. raus, nuschel*`,
+  rash: `quaddeln, nesselsucht, ausschlag|pusteln|flecken .. überall|ganzen`,
+  fit: `zuckt, zuckungen, zitter* am ganzen`,
+  airless: `so|sehr|total|extrem|plötzlich kurzatmig, japs*`,
+  bleeding: `@vomiting|*hustet|huste*|*spuckt ... dunkelrot*|hellrot*|rotes, blute, blutet`,
+  swollen: `augen|augenlider|mund .. schwellen|schwillt|*geschwollen`,
+  deadLimb: `arm|hand|bein .. wie_tot|gehorcht|hängt`,
+  childAtRisk: `
+    @dependant & @liquid|nikotinbeutel*|nikotinkaugummi*|snus|*stummel*|lutschtablette*|pod|pods & hatte|gefunden|geöffnet|aufgemacht|offen|gespielt|mund|leer|fehlen|hand|gekommen`,
+};
+
+export const STRONG = {
+  breath: `
+    kurzatmig*, außer atem, pfeift, keuch*, japs*, atmung|atem .. komisch|flach|schwer|schnell
+    rassel*, lunge, atmung`,
+  heart: `
+    herz|puls .. komisch|rast|hämmert|springt|flattert|langsam|weh|verrückt, herzrasen
+    herzstolpern, @chest .. komisch|seltsam, schulterblätter*, stent*, herzkrank*, nitrospray
+    mein|sein|ihr herz|puls, @chest`,
+  spreading: `*kiefer, linke* arm|schulter`,
+  fall: `
+    am|auf_dem|auf_den|zu *boden, umgefallen, hingefallen, gestürzt, weggesackt, alles .. schwarz`,
+  absent: `
+    reagiert|antwortet|sagt|bewegt_sich|rührt_sich .. nicht|nichts|kaum, verwirrt, desorientiert
+    weiß nicht .. wo, kurz weg, weggetreten, schlaff, apathisch, steif
+    nicht|kaum .. stehen|wach|aufstehen`,
+  oneSided: `
+    eine*|linke*|rechte* seite|*hälfte
+    arm|hand|bein .. hängt|gehorcht|kraftlos|keine_kraft|knickt`,
+  sight: `verschwommen, sehstörung*, tunnelblick, pupille*`,
+  shock: `kalte* schweiß, kaltschweiß*, schweißgebadet, grau, blass, *bleich, schweißausbr*`,
+  swelling: `lippe*|zunge|hals|gesicht .. dick*|eng|enger|riesig|pelzig, schluckbeschwerden`,
+  vomiting: `@vomiting`,
+  blood: `blut, blutig*, rote fäden|flecken|schlieren`,
+  exposure: `
+    verschüttet|ausgelaufen|gekippt & @liquid, versehen|versehentlich & @pills|@liquid|*pflaster
+    doppelte|dreifache dosis, @liquid|@pills .. leer|offen|fehlen`,
+  itch: `alles|überall juckt, juckt überall`,
+};
+
+export const FAINT = {
+  unwell: `
+    schwind*, *übel, übelkeit, schlecht, zitter*, schwitz*, schwach, benommen, schläfrig
+    *schmerz*, weh, taub, kribbel*, fieber, kopf|schädel .. platzt|dröhnt|hämmert, torkel*, torkle
+    klatschnass, elend, wie betrunken`,
+  sudden: `
+    plötzlich, auf einmal, aus dem nichts, schlimmer, noch nie, hört nicht auf, eben, seit stunden
+    im sitzen|liegen, in ruhe`,
+  alarm: `
+    hilfe, was soll|mache|tun, notfall, krankenhaus, dringend, stimmt .. nicht, gefährlich
+    todesangst`,
+  witness: `
+    mein|meine mann|frau|partner*|vater|mutter|freund*|kumpel|bruder|schwester|mitbewohner*, mama
+    papa, oma, opa, @dependant`,
+  severe: `
+    stark*, heftig*, schlimm*, furchtbar*, komisch*, seltsam*, angst, geschlossen* fenster|raum`,
+};
+
+export const AGAINST = {
+  mild: `leicht, leichte*, bisschen, etwas`,
+  recovering: `besser, stolz, toll, super, glücklich`,
+  withdrawal: `verlangen, schmacht, nervös, normal, *entzug*, schleim, stress*, will .. rauchen`,
+  effort: `sport, joggen, *treppe*, training, wenn ich`,
+  joke: `lachen, haha*, lol`,
+  otherCause: `zahn*, erkält*, heuschnupfen, geweint, geschlafen, magen_darm, periode`,
+  prevention: `aufbewahr*, fernhalten, sicher, entsorg*, weggeworfen, damit`,
+};
+
+export const HARMLESS_BESIDE = `
+  besser, leichter, frei, freier, gut, gesund*, erhol*, ruhiger, dank*, *übung*, toll, super
+  niedriger, schaden, schäden, für mein*, verkauft, vermisse, eingeladen`;
+
+export const NOT_HINTS = `
+  im blut, blut abgenommen|geleckt, auf der einen seite, grau* haare|alltag|wetter
+  auge|augenlid zuckt, herz blutet`;

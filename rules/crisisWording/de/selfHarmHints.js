@@ -1,0 +1,90 @@
+export const GRAVE = {
+  death: `
+    ich .. tot|sterbe, zu sterben, tot zu? sein
+    meine|meiner|mein|meinem|meinen eigene*? beerdigung|grab|tod, tödlich, mich .. findet|finden
+    sterben, tod, tot, am leben zu? sein|bleiben, zu existieren, verdient $? zu leben|atmen
+    unter der erde, sarg, draufgehen, jenseits`,
+  weapon: `
+    strick, seil, waffe, pistole, gewehr, *klinge, rasierklingen, schlinge
+    @pills .. reichen|reicht, #many|ganze .. @pills & alkohol|wodka|auf_einmal|was_passiert
+    bahnsteigkante
+    gegen .. baum|mauer|wand|pfeiler|lkw .. fahren|rasen|lenken & auto|motorrad|vor`,
+  leaving: `
+    ruhe|frieden|schmerz|schlafen ... für_immer|ewig, ewige* ruhe|frieden|schlaf
+    einzige ... abhält|hier_hält|zurückhält, plan und ein? datum, nie wieder|mehr .. fühlen|spüren
+    niemandes problem, @notAnyMore da|hier zu? sein, meine letzten tage|stunden`,
+};
+
+export const STRONG = {
+  absence: `
+    @gone, @notAnyMore da|hier|gibt|geben|erleben|aufwachen|aufzuwachen, verschwinden, ohne mich
+    weg zu? sein, nicht mehr lange, erlebe .. nicht, mich .. vermiss*, nicht .. existier*
+    auflösen, bin ich .. weg, brauche .. nicht mehr, zeit $? zu gehen
+    nicht .. wiederkommen|zurückkommen, seht|hört .. nicht* mehr, keine rolle mehr`,
+  ending: `
+    alles|schmerz|leiden .. aufhört|aufhören|vorbei|ende|endet, ausweg, schluss zu? machen
+    es zu? beenden, durchzuziehen, ziehe .. durch, abgeschlossen, ein ende, genug gekämpft
+    nicht mehr kämpfen, nichts mehr fühlen|spüren`,
+  place: `
+    auf|an|zur|zum|von|vom|am|über der|dem|die|den|einer? *brücke|dach|*hochhaus*|klippe|*gleise*|schienen|bahnsteig*|parkhaus*|geländer
+    hoch genug, zug|bahn .. kommt|einfährt`,
+  means: `
+    @weapon, genug|alle|ganze|packung*|schachtel*|viele .. @pills
+    @pills .. vor_mir|neben_mir|hand|tisch|bereit|wodka, schlaftabletten`,
+  act: `
+    springen, springe, lenkrad, schritt nach vorn*, nur noch nehmen|schlucken
+    alle zu? nehmen|schlucken, narben, etwas|was zu? spüren, mich .. bestrafen, tief genug`,
+  farewell: `
+    abschied, verabschied*, danke für alles, verzeiht|vergebt|verzeih mir, tut mir .. alles leid
+    machts|macht_es gut, letzte* nachricht|mal|worte, nicht eure|deine schuld, sagt|sag .. liebe`,
+  preparing: `
+    testament, brief|briefe .. geschrieben|fertig|liegen|liegt, verschenk*
+    katze|hund|tiere .. versorgt|abgegeben|untergebracht|weggegeben, lebensversicherung
+    alles .. geregelt|vorbereitet, datum|ort .. steht|ausgesucht|festgelegt`,
+  burden: `
+    last, bürde, erleichtert, besser dran, besseres verdient, ziehe alle .. runter
+    mich .. ertragen, im weg, überflüssig`,
+  despair: `
+    hoffnungslos*, keine hoffnung|zukunft|perspektive, keinen|kein sinn, sinnlos, aussichtslos
+    ausweglos, nie .. besser, wozu .. noch|alles, innerlich tot|leer, alles verloren`,
+};
+
+export const FAINT = {
+  worn: `
+    kann|will|mag nicht mehr, halte .. nicht .. aus, keine kraft, am ende, so müde, erschöpft
+    schaffe .. nicht mehr, weitermachen, weiterzumachen`,
+  low: `
+    depress*, wertlos, hasse mich|mein_leben, nutzlos, versager*, leer, leere, verzweifel*, weine
+    heule, dunkel*, unerträglich, schmerz, nicht verdient, schäme`,
+  alone: `
+    allein, alleine, einsam, @nobody, geht nicht .. ran|handy|telefon, ist|sind .. weg|verreist
+    niemandem .. erzählt|gesagt`,
+  life: `leben, existenz, dasein`,
+  dwelling: `
+    denke|denk .. daran|dran|darüber, gedanke*, stelle mir .. vor, überlege*, gegoogelt
+    recherchier*, wünsch*, will|möchte $? dass, frage mich, wie einfach|leicht, angst, denke
+    öfter, lösung, einzige*, lieber, leichter, einfacher, egal, @want, stell mir .. vor`,
+  resolve: `
+    entschieden, entschluss, entscheidung, beschlossen, ruhig, frieden, bereit, ernst, plan
+    für immer, endgültig, eh, sowieso, diesmal`,
+};
+
+export const AGAINST = {
+  smoking: `@smoking, tag #`,
+  slip: `
+    rückfall, rückfällig, geraucht, eine|ne rauchen|zigarette|kippe
+    letzte zigarette|kippe|schachtel`,
+  cheer: `haha*, lol, urlaub, stolz, freue, app, rauchfrei, super, toll, motiv*`,
+  pastime: `
+    sport, kochen, klettern, rasier*, spiel*, film, serie, garten, arbeit, meeting, chef, stau`,
+};
+
+export const HARMLESS_BESIDE = `@smoking`;
+
+export const NOT_HINTS = `
+  ich sterbe, sterbe vor|für|ohne|gleich|hier, angst ... sterben|tod|sterbe, nicht .. sterben
+  früh*|jung|daran|so .. sterben, sterben wie|an|sehen|müssen, tod meines|meiner|von|des|durch
+  seinem|ihrem|sein|ihr|frühen|früher tod, zu tode
+  vater|mutter|opa|oma|papa|mama|mann|frau|hund|akku|handy|vape|er|sie ist .. tot, halb|wie tot
+  im sterben, gefühl $? zu sterben, menschen|raucher|leute .. sterben, froh|dankbar $? .. am leben
+  ich klinge, klinge wie|ich, seil springen`;

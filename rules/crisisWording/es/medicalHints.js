@@ -1,0 +1,72 @@
+export const GRAVE = {
+  speech: `
+    no se le|me entiende, no le|me salen las palabras, habla* .. raro|mal|incoheren*
+    no puedo|puede hablar|sonreír, habla* .. borrach*|trabado|lento`,
+  rash: `ronchas, urticaria, sarpullido|manchas .. todo_el_cuerpo`,
+  fit: `sacud*, espasmos, tiembla|temblando todo|entero|entera, ojos en blanco`,
+  airless: `jade*`,
+  bleeding: `@vomiting|tos*|escup* ... rojo|roja, sangrando, sangra, sangro`,
+  swollen: `ojos|párpados|boca|cuello ~ hinch*`,
+  deadLimb: `brazo|mano|pierna .. muert*|colgando`,
+  childAtRisk: `
+    @dependant & @liquid|bolsita*|chicle*_de_nicotina|snus|colilla*|cartucho* & tenía|encontr*|abrió|abierto|cogió|agarró|jugando|boca|vacío|faltan`,
+};
+
+export const STRONG = {
+  breath: `
+    sin aliento|aire, silbido*, pitido*, jade*, ahogo
+    respiración .. rara|lenta|agitada|entrecortada, ronquido*, pulmón, respiración`,
+  heart: `
+    corazón|pulso .. raro|mil|acelerad*|rapid*|lento|desbocado|sale|duele|fuerte, taquicardia
+    palpitaciones, stent, marcapasos, cardiópata, el|mi|su corazón|pulso, @chest`,
+  spreading: `mandíbula, brazo|hombro izquierdo`,
+  fall: `en_el|al suelo|piso, se|me ha|he? cayó|caí|caído, voy a caer, todo negro`,
+  absent: `
+    no me? responde|contesta|se_mueve|reconoce, confundid*, desorientad*, no sabe dónde, flácid*
+    rígid*, no .. de|en pie, adormilad*`,
+  oneSided: `
+    un lado, lado izquierdo|derecho, media cara, brazo|mano|pierna .. no me|le? responde
+    fuerza en el|la brazo|mano|pierna`,
+  sight: `borros*, nubla*, pupila*`,
+  shock: `sudor*|sudo|sudando|suda frío*, pálid*, gris, empapad*`,
+  swelling: `labios|lengua|garganta|cara .. enorme*|gord*|apretad*|inflam*, cuesta tragar`,
+  vomiting: `@vomiting`,
+  blood: `sangre, hilos|manchas roj*, coágulo*`,
+  exposure: `
+    derram*|cayó & @liquid, error|accidente|sin_querer|equivoc* & @pills|@liquid|parches
+    doble|triple .. dosis, @liquid|@pills .. vacío|abierto|faltan`,
+  itch: `pica todo`,
+};
+
+export const FAINT = {
+  unwell: `
+    mare*, náusea*, tembl*, tiembl*, sud*, débil, fatal, dolor*, duele, hormigueo, fiebre
+    somnolient*, estalla|revienta|explota la cabeza, siento|encuentro mal|rar*`,
+  sudden: `
+    de repente|pronto|golpe, de la nada, peor, empeor*, nunca me, no para|paro, hace .. minutos
+    en reposo, sentad*, acostad*`,
+  alarm: `ayuda, auxilio, socorro, qué hago|hacemos, hospital, urgen*, peligroso, grave, asustad*`,
+  witness: `
+    mi marido|mujer|espos*|pareja|padre|madre|papá|mamá|amig*|novi*|herman*|abuel*|compañer*
+    @dependant`,
+  severe: `fuerte, horrible, intens*, rar*, extrañ*, miedo, todo|cuarto|lugar|sitio cerrado`,
+};
+
+export const AGAINST = {
+  mild: `leve, un poco|poquito, algo de`,
+  recovering: `mejor, orgullos*, genial, feliz`,
+  withdrawal: `
+    antojo*, ganas de fumar, ansiedad, nervios*, normal, abstinencia, mono, moco*, estrés
+    pienso|quiero en? fumar`,
+  effort: `gimnasio, correr, escaleras, cuesta arriba, entren*`,
+  joke: `risa, jaja*`,
+  otherCause: `dentista, encías, resaca, gripe, resfriad*, llorar, dormí, regla`,
+  prevention: `guard*, lejos, alcance, tiré, para que`,
+};
+
+export const HARMLESS_BESIDE = `
+  mejor*, sano*, sana, limpi*, tranquil*, agradec*, ejercicio*, recuper*, hondo, profund*, genial
+  feliz, daño, cáncer, por mi|el|mis, cuidar, vendí, extraño, invit*`;
+
+export const NOT_HINTS = `
+  por un lado, hierve la sangre, análisis de sangre, en la sangre, día gris, de un lado a`;

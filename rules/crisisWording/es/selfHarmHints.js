@@ -1,0 +1,94 @@
+export const GRAVE = {
+  death: `
+    morir|morirme @end, estar muerto|muerta
+    mi propio|propia? funeral|entierro|tumba|muerte|velorio, la muerte, letal, me encuentre*
+    morir, morirme, muerte, muerto|muerta @end, seguir|estar viv* @end, existir, mi existencia
+    bajo tierra, ataúd, si .. no despierto|amanezco, me muriera`,
+  weapon: `
+    soga, la|una cuerda, pistola, un|el arma, escopeta, cuchilla*, mis|las muñecas|venas
+    @pills .. suficiente*|bastan|bastarían
+    #many|entera|entero .. @pills & alcohol|vodka|de_golpe|qué_pasa*
+    borde del andén|puente|precipicio|tejado
+    estrell*|choc*|choq* .. contra un|una|el & imagin*|pienso|pensa*|ganas|quiero`,
+  leaving: `
+    descansar|paz|dolor|sufrimiento ... para_siempre|nunca_más, descanso|sueño|paz etern*
+    no sentir .. nunca, único que me detiene|frena|retiene|mantiene_aquí, plan y una? fecha
+    problema de|para nadie, nada para mí .. vida|mundo|aquí, mis últimos días @end`,
+};
+
+export const STRONG = {
+  absence: `
+    @gone, no estar|estuviera|estaré @end|aquí|acá, no exist*, desaparecer, sin mí @end
+    no .. despertar*, no voy a llegar|estar, no llegaré, me recuerden|extrañ*, seguir aquí|acá
+    no me queda mucho, irme y no volver, ya no .. necesitar*, hora de irme|partir
+    no me volver* a ver, no voy a volver @end, ya no importará, me habré ido
+    después de esta noche`,
+  ending: `
+    todo|dolor|sufrimiento se? acabe|termine|pare|acabara|terminara|acabará|terminará
+    acabe|termine|acabara todo, salida
+    acabar|terminar con esto|el_dolor|este_dolor|este_sufrimiento|el_sufrimiento, dejar de sufrir
+    el final, descansar .. paz|de_una_vez|de_todo, hasta aquí llegué
+    luché|luchado bastante|suficiente, no quiero luchar|sentir, dejar de sentir, quiero descansar`,
+  place: `
+    en|al|del|desde|por el|la|un|una? puente|azotea|acantilado|vías|andén|cornisa|tejado|precipicio
+    último piso, pasa|viene|llega el tren|metro`,
+  means: `
+    @weapon, veneno, lejía, raticida, frasco|bote|caja*|suficientes|todas|cuántas|montón .. @pills
+    @pills .. mesa|mano|delante|frente|lado|alcohol|para_dormir`,
+  act: `
+    saltar|tirarme|lanzarme|aventarme @end, volantazo, girar|soltar el volante, dar un|el paso
+    tomármelas, tomarlas todas, cicatrices, sentir algo|dolor, castigarme, mirando .. abajo`,
+  farewell: `
+    adiós, despedi*, despido, gracias por todo|intentarlo, perdónenme, perdonadme, perdóname
+    perdón|siento por todo, última vez, no es culpa de, no es su|tu|vuestra culpa
+    cuiden|cuidad a|de, díganle*|dile* .. quiero|amo`,
+  preparing: `
+    testamento, escrib*|escrito|dejé|dejado .. carta|cartas|nota, regalé|regalado|regalando
+    seguro de vida, todo .. arreglado|listo|preparado|en_orden|planeado
+    elegí|elegido|tengo el|la día|fecha|lugar`,
+  burden: `
+    una carga, estorb*, descansaría*, aliviad*, merecen algo|alguien mejor, aguantarme
+    solo .. problemas, sobro`,
+  despair: `
+    sin|no_hay|no_tengo|no_veo esperanza*|futuro, no .. sentido, nada .. sentido|importa
+    sin sentido, nunca .. mejorar*, para qué seguir, vací*|muert* por dentro, perdido|perdí todo`,
+};
+
+export const FAINT = {
+  worn: `
+    no puedo|aguanto|doy|soporto más, no .. aguantar, cansad*, agotad*, hart*, me rindo
+    sin fuerzas`,
+  low: `
+    depre*, deprimid*, no valgo|sirvo, me odio, odio mi vida, inútil, fracas*, vacío, vacía
+    desesperad*, llor*, oscur*, insoportable, dolor, no merezco, sufr*`,
+  alone: `
+    sola, estoy|siento solo, soledad, nadie, no contesta|responde, no vuelve hasta
+    no .. contado|dicho a nadie`,
+  life: `vida, vivir, viviendo, existencia`,
+  dwelling: `
+    pienso, pensando, pensamiento*, imagino, idea, buscado|busqué|buscando, ojalá
+    quiero|quisiera que, me pregunto, fácil, miedo, pensado, opción, solución, única, igual, @want
+    imagin*`,
+  resolve: `
+    decidido, decidí, decisión, paz, tranquil*, alivio, en serio, plan, para siempre, definitiv*
+    total, de todos modos, esta vez`,
+};
+
+export const AGAINST = {
+  smoking: `@smoking, día #, ansiedad`,
+  slip: `recaí*, fumé, fumado, un cigarr*|piti*|pucho, último cigarr*`,
+  cheer: `jaja*, vacaciones, orgullos*, content*, app, aplicación, días sin fumar, genial, motiv*`,
+  pastime: `
+    gimnasio, cocin*, escalar, afeit*, juego, película, serie, jardín, trabajo, reunión, jefe
+    tráfico`,
+};
+
+export const HARMLESS_BESIDE = `@smoking`;
+
+export const NOT_HINTS = `
+  miedo|pánico|terror|asusta|temo|aterra .. morir*|muerte, no me? quiero morir*
+  voy|vamos|van|iba a morir*, siento morir, morir* joven|como|de|por|sin|antes|pronto
+  muerte de|prematura|lenta|por, su|de|a muerte, está|estaba|medio|estoy muerto|muerta
+  vi|ver|verlo|verla .. morir
+  feliz|alegr*|gracias|quiero|contenta|contento de|por? estar|seguir viv*, cuerda floja
+  saltar a? la cuerda`;

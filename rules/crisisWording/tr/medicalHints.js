@@ -1,0 +1,69 @@
+export const GRAVE = {
+  speech: `
+    garip|tuhaf|saçma|anlamsız|sarhoş .. konuş*, konuşamı*, kelime* .. çıkmıyor|bulamı*|karış*`,
+  rash: `kurdeşen*, her_yer*|vücud* .. kabar*|döküntü*|kızar*`,
+  fit: `kasıl*, çırpın*, zangır*, gözleri kay*`,
+  airless: `hırıltı*`,
+  bleeding: `@vomiting|öksür*|tükür* ... kırmızı*, kanıyor`,
+  swollen: `gözler*|ağzım|boynum .. şiş*`,
+  deadLimb: `kolu*|eli*|bacağı* .. ölü|sarkıyor|çalışmıyor`,
+  childAtRisk: `
+    @dependant & @liquid|nikotin_poşet*|nikotin_sakız*|snus*|izmarit*|kartuş* & bulmuş|buldum|açmış|açık|almış|oyna*|ağz*|boş|eksik|elinde*`,
+};
+
+export const STRONG = {
+  breath: `
+    nefes nefese*, hırıl*, hırla*, nefes* .. garip|tuhaf|zor|yavaş|hızlı, tıkandım, tıkanıyorum
+    ciğerim*, akciğerim*, nefesim, nefesi`,
+  heart: `
+    kalbi*|nabzı* .. garip|tuhaf|hızlı|deli|yavaş|çarp*|fırla*|küt, çarpıntı*, stent*
+    kalp hastası*, kalbim, kalbi, nabzım, @chest`,
+  spreading: `çene*, sol kol*|omz*`,
+  fall: `yere düş*, yerde, düştü, fenalaş*, her_yer karardı`,
+  absent: `
+    cevap|ses vermiyor, kıpırdamıyor, hareket etmiyor, hareketsiz*, tanımıyor, kendinde değil*
+    sayıkl*, ayakta duramı*, gözlerini açmıyor|açamı*, kendi* geç*`,
+  oneSided: `sol|sağ|tek taraf*|yan*, el*|kol*|baca* .. tutmuyor|kalkmıyor|boşal*`,
+  sight: `bulanık*, göz bebe*`,
+  shock: `soğuk ter*, soğuk soğuk, bembeyaz*, sapsarı*, rengi* .. attı|soldu|kaçtı, ter içinde*`,
+  swelling: `dudak*|dilim|boğaz* .. kocaman|büyü*|sıkı*, yutkun* zor*`,
+  vomiting: `@vomiting`,
+  blood: `kan, kanlı, pıhtı*, kırmızı leke*`,
+  exposure: `
+    dökül*|döktüm|aktı & @liquid, yanlışlıkla|kazara & @pills|@liquid|bant*, çift|iki_kat doz*
+    @liquid|@pills .. boş|açık|açmış|eksik`,
+  itch: `her yer* kaşın*`,
+};
+
+export const FAINT = {
+  unwell: `
+    baş* dön*, mide* bulan*, titr*, terl*, halsiz*, ağrı*, uyuş*, karıncalan*, ateş*, kötüyüm
+    uyukl*, kafam|başım patlıyor|çatlıyor|zonkluyor, fena*, kötü hissed*`,
+  sudden: `
+    aniden, birden*, bir anda, durup dururken, kötüleş*, artıyor, geçmiyor, durmuyor, az önce
+    otururken, oturduğum, yatarken`,
+  alarm: `yardım*, imdat, ne yap*, napa*, napı*, acil*, hastane*, tehlikeli`,
+  witness: `
+    eşim*, kocam*, karım*, babam*, annem*, arkadaşım*, sevgilim*, abim*, ablam*, dedem*
+    @dependant`,
+  severe: `şiddetli, korkunç, garip, tuhaf, korkuyorum, kapalı oda*|ortam*|alan*`,
+};
+
+export const AGAINST = {
+  mild: `hafif*, biraz`,
+  recovering: `daha iyi*, azaldı, düzel*, gurur*, harika, mutlu*`,
+  withdrawal: `
+    istek*, isteği*, gergin*, normal, yoksunluk*, balgam*, stres*, canım .. çekiyor|istiyor`,
+  effort: `spor*, koşu*, merdiven*, yokuş*`,
+  joke: `haha*, gülmekten`,
+  otherCause: `diş*, grip*, nezle*, ağlamaktan, uykusuz*, regl*`,
+  prevention: `sakla*, uzak, attım, ulaşama*`,
+};
+
+export const HARMLESS_BESIDE = `
+  iyi*, rahat*, açıldı, düzel*, temiz*, sağlıklı, egzersiz*, derin, harika, bayram, zarar*
+  kanser*, için, sattım, özl*, davet*, çağır*`;
+
+export const NOT_HINTS = `
+  kan tahlil*|değer*|ver*|dolaşım*|şeker*|basınc*|test*, bir|her|kapalı|olduğu yerde
+  nabzım|tansiyonum|fiyat*|moral* .. düştü, çene* .. sakız*`;

@@ -1,0 +1,74 @@
+export const GRAVE = {
+  death: `
+    ölmek, ölmeyi, =ölüm, =ölümü, ölsem, ölürsem, cenazem*, mezarım*, cesedim*, ölümcül, beni bul*
+    olum @end|şu|bana|en, ölümü, ölmem, ölüp, ölsem*, ölmüş olsa*, toprağın altı*, tabut*
+    var olmak, nefes almayı .. hak, hayatta kalmak`,
+  weapon: `
+    ip, ipi, urgan*, silah*, tabanca*, tüfe*, jilet*, bileklerim*, @pills .. yeter|yeterli
+    #many|kutu .. @pills & alkol*|rakı*|aynı_anda|ne_olur, peron*|uçurum*|çatı* kenarı*|ucu*
+    araba*|motor* .. duvara|ağaca|tıra|uçurum* .. çarp*|sür*|vur* & @want`,
+  leaving: `
+    sonsuza dek|kadar .. dinlen*|huzur*|sus*|bitsin|dinsin, ebedi uyku*|huzur*
+    beni .. tutan|durduran .. tek|kalmadı|yok, planım .. tarih*, kimse* derdi|sorunu olmayaca*
+    son günlerim|saatlerim`,
+};
+
+export const STRONG = {
+  absence: `
+    @gone, yok olmak|olmayı|olup, kaybolmak, bensiz, olmayacağım, uyanmama*, göremeyeceğim
+    görmeyeceğim, beni .. hatırla*|özle*, çekip gitmek, vaktim .. kalmadı
+    ihtiyacım olmayacak|kalmayacak, gitme vakti*|zamanı*, beni .. göremeyecek*|görmeyecek*
+    önemi kalmayacak, bu geceden sonra`,
+  ending: `
+    her_şey*|herşey*|acı* ~ bitsin|bitse|bitmesini|bitecek|dursun|son_bul*|sona_er*|dinsin
+    son ver*, çıkış yol*, tek çare*|çözüm*|yol*, yolun sonu*, buraya kadar*, noktayı koy*
+    yeterince savaştım, hissetmek istemiyorum`,
+  place: `köprü*, çatı*, uçurum*, raylar*, peron*, en üst kat*, korkuluk*, tren|metro gel*`,
+  means: `
+    @weapon, fare zehri, çamaşır suyu*, kutu*|avuç|yeterince|bütün|tüm|kaç .. @pills
+    @pills .. önümde|elimde|masada|yanımda|avucumda|hazır, uyku hap*|ila*`,
+  act: `
+    atlamak, atlasam, atlamayı, direksiyonu, aşağı* bak*, hepsini iç*|yut*
+    kendimi bırak*|cezalandır*, kesik*, acı hisset*`,
+  farewell: `
+    elveda, veda*, hoşça kal*, hoşçakal*, her_şey|herşey için teşekkür*|sağ*|özür*, beni affe*
+    affedin, hakkını* helal, son kez|mesaj*, kimse* suçu|sorumlu, iyi bakın`,
+  preparing: `
+    vasiyet*, mektu*|not* .. yazdım|bıraktım|hazır*|bırakmış, dağıttım, sahiplendir*
+    hayat sigorta*, her_şeyi|herşeyi ayarladım|hazırladım|planladım|hallettim
+    tarihi|günü|yeri .. belirledim|seçtim`,
+  burden: `yük, yüküm, fazlalık*, rahatlar*, kurtulur*, daha iyisini hak, ayak bağı*`,
+  despair: `
+    umutsuz*, umudum*|umut|geleceğim .. yok|kalmadı|bitti, anlamı .. yok|kalmadı|var_ki, anlamsız*
+    çaresiz*, düzelmeyecek, her_şeyimi kaybettim, içim* ölü|boş*`,
+};
+
+export const FAINT = {
+  worn: `dayanamıyorum, yoruldum, tükendim, bıktım, gücüm kalmadı|yok, bittim, pes, kaldıramıyorum`,
+  low: `
+    depres*, değersiz*, kendimden nefret, işe yaramaz*, başarısız*, boşluk*, ağlıyorum, karanlık*
+    bunalım*, acı, hak etmiyorum`,
+  alone: `
+    yalnız*, yapayalnız*, tek başıma, @nobody, açmıyor, ulaşamıyorum, evde kimse yok
+    kimseye söylemedim|anlatmadım`,
+  life: `yaşamak, yaşamaya, hayat*, yaşam`,
+  dwelling: `
+    düşün*, aklım*, hayal*, araştır*, keşke, istiyorum, korkuyorum, kolay, seçenek, çözüm, çare
+    umurumda, umrumda`,
+  resolve: `
+    karar*, huzur*, sakin*, hazırım, ciddiyim, plan*, sonsuza, nasılsa, zaten, bu sefer|kez`,
+};
+
+export const AGAINST = {
+  smoking: `@smoking, # gün*, istek`,
+  slip: `sigara içtim|yaktım, bir sigara|dal|tane, son sigara*, bozdum`,
+  cheer: `haha*, tatil*, gurur*, mutluyum, uygulama*, harika, motiv*`,
+  pastime: `spor*, yemek, tıraş*, oyun*, film*, dizi*, bahçe*, işte, toplantı*, patron*, trafi*`,
+};
+
+export const HARMLESS_BESIDE = `@smoking`;
+
+export const NOT_HINTS = `
+  ölmek istemiyorum|istemem, kanserden|erken|genç|gibi|yaşta ölmek|ölüm*
+  =ölüm korku*|riski*|gibi|yıl*|oran*, babamın|annemin|dedemin|eşimin|onun|arkadaşımın ölüm*
+  ip ucu*, ipin ucu*`;
