@@ -12,12 +12,13 @@ const INTERFACES = {
   recordings: {
     methods: [
       "getPermission",
-      "keepOnly",
       "locate",
       "recordAudio",
       "recordVideo",
       "remove",
+      "removeAll",
       "requestPermission",
+      "takeStock",
     ],
   },
   sessionToken: { methods: ["clear", "read", "write"] },
