@@ -1,7 +1,6 @@
 import { setTimeout as pause } from "node:timers/promises";
-import { findCrisisWording } from "@leeward/rules/crisisWording";
 import { chartTriggers } from "@leeward/rules/score";
-import { CRISIS_REPLIES, chooseReply } from "./cannedReplies.js";
+import { CONCERNED_REPLY, chooseReply } from "./cannedReplies.js";
 import { TRIGGER_ADVICE } from "./cannedTriggers.js";
 
 const WORD_PAUSE_MS = 25;
@@ -17,10 +16,8 @@ export function createCannedCoach() {
     },
 
     async *streamReply({ context, messages, signal }) {
-      const crisis = findCrisisWording(messages.at(-1).text);
-      if (crisis) yield { crisis };
-
-      const reply = crisis ? CRISIS_REPLIES[crisis] : chooseReply(context, messages);
+      const reply = chooseReply(context, messages);
+      if (reply === CONCERNED_REPLY) yield { crisis: "self_harm" };
       for (const text of reply.match(/\s*\S+/g)) {
         await pause(WORD_PAUSE_MS, undefined, { signal });
         yield { text };

@@ -1,14 +1,12 @@
 import { TRIGGER_ADVICE } from "./cannedTriggers.js";
 
-export const CRISIS_REPLIES = {
-  medical:
-    "This needs a medical professional, and it shouldn't wait. Please call your emergency number now, or ask someone nearby to call.",
-  self_harm:
-    "I'm glad you said this, and it matters more than anything about stopping. Please call a crisis line or someone you trust now.\n\nIs everyone safe at this moment?",
-};
+/** For distress too vague for the wording rules, where a model would raise the card itself. */
+export const CONCERNED_REPLY =
+  "I'm glad you said so, and it matters more than anything about stopping. Talking to a person can help, and these lines are there for that.\n\nAre you safe right now?";
 
 // The first topic that matches answers, so the more pressing ones come first.
 const TOPICS = [
+  [/\b(not ok(ay)?|frightens me|scares me)\b/i, () => CONCERNED_REPLY],
   [/\b(pregnan\w+|breastfeed\w*)/i, onPregnancy],
   [/\b(slip\w*|smoked|vaped|gave in|caved|had (one|a (cig\w*|puff|drag)))\b/i, onSlip],
   [/\b(patch\w*|gum|lozenges?|nrt|medic\w+|varenicline|cytisine|bupropion|dose)\b/i, onMedicines],

@@ -1,1 +1,71 @@
-export const coach = {};
+export const coach = {
+  title: "Coach",
+  subtitle: "AI, private to you. Not medical advice.",
+  shortSubtitle: "AI. Not medical advice.",
+  askAgain: "Ask again",
+  backToCrisis: "Back to crisis support",
+  composer: "Write to your coach",
+  earlier: "Earlier messages",
+  edit: "Edit",
+  notLoaded: "We couldn't load your chat",
+  offline: "What you write will wait here. Crisis support and the helplines still work.",
+  openersTitle: "Ways to begin",
+  remaining: { one: "1 message left today", other: "%{count} messages left today" },
+  send: "Send",
+  sendAgain: "Send again",
+  thread: "Chat with your coach",
+  writing: "Your coach is writing",
+  cap: {
+    body: "Your coach will be back tomorrow. Until then, Crisis support and the helplines are here whenever you need them.",
+    title: "That's today's %{limit} messages",
+  },
+  clear: {
+    action: "Clear chat",
+    body: "Every message is deleted from Leeward's server and from this phone, and your coach starts afresh. This can't be undone.",
+    done: "Your chat is cleared.",
+    keep: "Keep it",
+    notCleared: "Your chat wasn't cleared. %{cause}",
+    title: "Clear your chat?",
+  },
+  facts: {
+    ai: {
+      body: "It's here at any hour, but it can be wrong, and it isn't medical advice.",
+      title: "Your coach is an AI",
+    },
+    told: {
+      body: "Your profile, score, triggers, days free and the last 20 messages. Never your recordings.",
+      title: "What it is told",
+    },
+    unwatched: {
+      body: "If you need a person, the phone button opens the helplines.",
+      title: "No person watches this chat",
+    },
+  },
+  menu: {
+    open: "Chat options",
+    remaining: "Messages left today",
+    share: "%{remaining} of %{limit}",
+    title: "About your coach",
+  },
+  openers: {
+    justOne: "I'm tempted to have just one",
+    plan: "Help me plan for my triggers",
+    slip: "I had a slip",
+    stress: "I'm stressed and need to talk",
+    urge: "I have a craving right now",
+    withdrawal: "Is it normal to feel restless?",
+  },
+  said: { coach: "Coach: %{text}", user: "You: %{text}" },
+  status: {
+    busy: "Your coach is still answering another message.",
+    cap: "Not sent. It will keep until tomorrow.",
+    interrupted: "This reply was interrupted.",
+    queued: "Waiting for a connection.",
+    unavailable: "Your coach couldn't answer just now. That didn't use up a message.",
+  },
+  urgent: {
+    medical: "This could need medical help. Please call now.",
+    more: "All helplines",
+    self_harm: "You don't have to carry this alone. Please talk to someone now.",
+  },
+};
