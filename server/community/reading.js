@@ -44,9 +44,9 @@ const selectReplies = prepared("select_replies", (db) =>
     .limit(PAGE_SIZE + 1),
 );
 
-const selectMine = prepared("select_my_posts", (db) =>
+const selectOwnPosts = prepared("select_my_posts", (db) =>
   db
-    .select({ ...postFields(db), rejectReason: posts.rejectReason })
+    .select({ ...postFields(db), isReply: posts.isReply, rejectReason: posts.rejectReason })
     .from(posts)
     .where(and(isMine, olderThanCursor(posts.createdAt, posts.id)))
     .orderBy(desc(posts.createdAt), desc(posts.id))
@@ -99,7 +99,7 @@ async function listFeed({ caller: { userId }, query }, { db }) {
 }
 
 async function listMine({ caller: { userId }, query }, { db }) {
-  return pageOf(await selectMine(db, { ...query.cursor, userId }), PAGE_SIZE);
+  return pageOf(await selectOwnPosts(db, { ...query.cursor, userId }), PAGE_SIZE);
 }
 
 function showPost({ caller, params }, { db }) {

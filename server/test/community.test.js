@@ -126,6 +126,16 @@ test("replies are moderated, counted, one level deep, and kept out of the feed",
   assert.deepEqual(await feedOf(reader), []);
 });
 
+test("GET /posts/mine marks a reply with isReply after its parent was deleted", async () => {
+  const [author, replier] = await newMembers(2);
+  const parent = await publish(author, moderator);
+  await publish(replier, moderator, { parentId: parent.id });
+  await author.delete(`/posts/${parent.id}`);
+
+  const [{ isReply, parentId }] = await readAllPages(replier, "/posts/mine");
+  assert.deepEqual({ isReply, parentId }, { isReply: true, parentId: null });
+});
+
 test("only three different members hide a post, and approving it again settles their reports", async () => {
   const [author, ...readers] = await newMembers(5);
   const post = await publish(author, moderator);
