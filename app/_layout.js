@@ -2,6 +2,7 @@ import { Breakdown, GuardedStack, Safeguard, ThemedStatusBar } from "../componen
 import { Theme } from "../context/ThemeContext";
 import { useAppLaunch } from "../hooks/useAppLaunch";
 import { useHelplines } from "../hooks/useHelplines";
+import { useNotificationSync } from "../hooks/useNotificationSync";
 import { useOpenRoutes } from "../hooks/useOpenRoutes";
 import { useUpkeep } from "../hooks/useUpkeep";
 
@@ -25,5 +26,6 @@ export default function RootLayout() {
 
 function OpenApp() {
   useUpkeep();
+  useNotificationSync();
   return <GuardedStack routes={useOpenRoutes()} />;
 }
