@@ -1,0 +1,2 @@
+export { MilestoneExplanation } from "./MilestoneExplanation";
+export { MilestoneTimeline } from "./MilestoneTimeline";

@@ -1,0 +1,10 @@
+export const ACS = "American Cancer Society";
+export const CDC = "US Centers for Disease Control and Prevention (CDC)";
+export const COCHRANE = "Cochrane";
+export const HEATED_REVIEW = "Tobacco in Australia, on heated tobacco";
+export const IF_THEN_REVIEW = "A review of 12 studies of if-then plans in people who smoked";
+export const LUNG_ASSOCIATION = "Canadian Lung Association";
+export const NHS = "UK National Health Service (NHS)";
+export const VAPING_REVIEW = "A review of vaping studies, in PubMed Central";
+export const WHO = "World Health Organization (WHO)";
+export const WITHDRAWAL_REVIEW = "A review of tobacco withdrawal studies, in PubMed";
