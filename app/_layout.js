@@ -1,9 +1,15 @@
+import { Breathing } from "../components/breathing";
+import { LockOverlay, LockScreen } from "../components/lock";
 import { Breakdown, GuardedStack, Safeguard, ThemedStatusBar } from "../components/shell";
 import { Theme } from "../context/ThemeContext";
 import { useAppLaunch } from "../hooks/useAppLaunch";
+import { useAppLock } from "../hooks/useAppLock";
+import { useBreathing } from "../hooks/useBreathing";
 import { useHelplines } from "../hooks/useHelplines";
 import { useNotificationSync } from "../hooks/useNotificationSync";
+import { useLockScreen } from "../hooks/useLockScreen";
 import { useOpenRoutes } from "../hooks/useOpenRoutes";
+import { useUnfinishedDeletion } from "../hooks/useUnfinishedDeletion";
 import { useUpkeep } from "../hooks/useUpkeep";
 
 export default function RootLayout() {
@@ -27,5 +33,20 @@ export default function RootLayout() {
 function OpenApp() {
   useUpkeep();
   useNotificationSync();
-  return <GuardedStack routes={useOpenRoutes()} />;
+  useUnfinishedDeletion();
+  const routes = useOpenRoutes();
+  const { locked, obscured, unlock } = useAppLock();
+  return (
+    <LockOverlay lockScreen={locked ? <LockedApp unlock={unlock} /> : null} obscured={obscured}>
+      <GuardedStack routes={routes} />
+    </LockOverlay>
+  );
+}
+
+function LockedApp({ unlock }) {
+  return <LockScreen Breathing={LockedBreathing} {...useLockScreen(unlock)} />;
+}
+
+function LockedBreathing({ onDone }) {
+  return <Breathing {...useBreathing({ onDone })} />;
 }

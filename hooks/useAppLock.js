@@ -3,41 +3,43 @@ import { AppState } from "react-native";
 import { useServices } from "../context/ServicesContext";
 import { t } from "../locales";
 import { useLocal } from "../state/local";
-import { admitsOwner, allowedAbsenceMs, lockWanted } from "../state/lock";
+import { authenticateOwner, getLockTimeoutMs, LOCK_ENABLED } from "../state/lock";
 import { useAction } from "./useAction";
 
 /**
- * `veiled` hides the screens whenever the app is not in front, so that neither the app switcher
- * nor the first frame after a return shows them. `locked` asks for the owner.
+ * `locked` is true until the owner authenticates. `obscured` is true while the app is not active,
+ * so that neither the app switcher nor the first frame after a return shows its screens.
  */
 export function useAppLock() {
   const { lock } = useServices();
-  const wanted = useLocal(lockWanted);
-  const [locked, setLocked] = useState(wanted);
-  const [away, setAway] = useState(false);
+  const enabled = useLocal(LOCK_ENABLED);
+  const [locked, setLocked] = useState(enabled);
+  const [obscured, setObscured] = useState(false);
+  // A pending deletion can end the session while the app is locked.
+  if (locked && !enabled) setLocked(false);
 
   useEffect(() => {
-    if (!wanted) return undefined;
-    let absence = null;
-    const subscription = AppState.addEventListener("change", (state) => {
+    if (!enabled) return undefined;
+    let gracePeriod = null;
+    const subscription = AppState.addEventListener("change", (appState) => {
       const now = Date.now();
-      if (state === "background") absence ??= { from: now, until: now + allowedAbsenceMs() };
-      if (state === "active") {
-        // Turning the phone's clock back must not keep the app open.
-        if (absence && (now >= absence.until || now < absence.from)) setLocked(true);
-        absence = null;
+      if (appState === "background") gracePeriod ??= { end: now + getLockTimeoutMs(), start: now };
+      if (appState === "active") {
+        // `now < start` means that the device clock was set back.
+        if (gracePeriod && (now >= gracePeriod.end || now < gracePeriod.start)) setLocked(true);
+        gracePeriod = null;
       }
-      setAway(state !== "active");
+      setObscured(appState !== "active");
     });
     return () => {
       subscription.remove();
-      setAway(false);
+      setObscured(false);
     };
-  }, [wanted]);
+  }, [enabled]);
 
   const unlock = useAction(async () => {
-    if (await admitsOwner(lock, t("lock.unlockReason"))) setLocked(false);
+    if (await authenticateOwner(lock, t("lock.unlockReason"))) setLocked(false);
   });
 
-  return { locked: wanted && locked, unlock, veiled: away };
+  return { locked, obscured, unlock };
 }

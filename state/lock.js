@@ -1,32 +1,33 @@
 import { MINUTE_MS } from "@leeward/rules/time";
 import { defineLocal } from "./local";
 
-const GLANCE_MS = MINUTE_MS;
-const ERRAND_MS = 10 * MINUTE_MS;
+const LOCK_TIMEOUT_MS = MINUTE_MS;
+const SYSTEM_UI_LOCK_TIMEOUT_MS = 10 * MINUTE_MS;
 
-export const lockWanted = defineLocal("lockWanted", false);
+export const LOCK_ENABLED = defineLocal("lockEnabled", false);
 
-let errands = 0;
+let systemUiTaskCount = 0;
 
 /**
- * Runs a task that opens one of the phone's own screens, such as the camera or the share sheet.
- * Android puts the app in the background meanwhile, which is not the user leaving it.
+ * Runs a `task` that opens system UI, such as the camera or the share sheet. Android reports the
+ * app as backgrounded meanwhile, so the longer lock timeout applies.
  */
-export async function runErrand(task) {
-  errands += 1;
+export async function runWithSystemUi(task) {
+  systemUiTaskCount += 1;
   try {
     return await task();
   } finally {
-    errands -= 1;
+    systemUiTaskCount -= 1;
   }
 }
 
-/** How long a stay in the background that begins now may last before the app locks. */
-export function allowedAbsenceMs() {
-  return errands > 0 ? ERRAND_MS : GLANCE_MS;
+/** How long the app may stay in the background, starting now, before it locks. */
+export function getLockTimeoutMs() {
+  return systemUiTaskCount > 0 ? SYSTEM_UI_LOCK_TIMEOUT_MS : LOCK_TIMEOUT_MS;
 }
 
-/** A phone whose passcode was removed can prove nothing, and must not shut its owner out. */
-export async function admitsOwner(lock, reason) {
-  return !(await lock.isAvailable()) || runErrand(() => lock.authenticate(reason));
+/** Resolves to true on a device without a passcode, so that removing it never locks the user out. */
+export async function authenticateOwner(lock, promptMessage) {
+  if (!(await lock.isAvailable())) return true;
+  return runWithSystemUi(() => lock.authenticate(promptMessage));
 }

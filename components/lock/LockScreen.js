@@ -1,18 +1,18 @@
 import { t } from "../../locales";
 import { HelplineCard } from "../helplines";
 import { BackButton, PageHeader, Screen } from "../ui";
-import { LockedDoor } from "./LockedDoor";
+import { UnlockPrompt } from "./UnlockPrompt";
 
 /** `Breathing` is a component that runs the exercise and then calls its `onDone`. */
 export function LockScreen({ Breathing, helplines, onViewChange, unlock, view }) {
-  function close() {
+  function closeView() {
     onViewChange(null);
   }
 
   if (view === "breathing") {
     return (
-      <Screen top={<BackButton onPress={close} />}>
-        <Breathing onDone={close} />
+      <Screen top={<BackButton onPress={closeView} />}>
+        <Breathing onDone={closeView} />
       </Screen>
     );
   }
@@ -21,7 +21,7 @@ export function LockScreen({ Breathing, helplines, onViewChange, unlock, view })
       <Screen>
         <PageHeader
           back
-          onBack={close}
+          onBack={closeView}
           subtitle={t("helplines.subtitle")}
           title={t("helplines.title")}
         />
@@ -29,5 +29,5 @@ export function LockScreen({ Breathing, helplines, onViewChange, unlock, view })
       </Screen>
     );
   }
-  return <LockedDoor onViewChange={onViewChange} unlock={unlock} />;
+  return <UnlockPrompt onViewChange={onViewChange} unlock={unlock} />;
 }

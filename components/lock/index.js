@@ -1,2 +1,2 @@
-export { Cover } from "./Cover";
+export { LockOverlay } from "./LockOverlay";
 export { LockScreen } from "./LockScreen";

@@ -3,6 +3,7 @@ import { use } from "react";
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CoveredContext } from "../../context/CoveredContext";
+import { ObscuredContext } from "../../context/ObscuredContext";
 import { useStyles } from "../../context/ThemeContext";
 import { t } from "../../locales";
 import { column, radius, space } from "../../src/design";
@@ -17,6 +18,7 @@ export function Sheet({ children, onClose, title }) {
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
   const covered = use(CoveredContext);
+  const obscured = use(ObscuredContext);
   return (
     <Modal
       aria-label={title}
@@ -32,7 +34,7 @@ export function Sheet({ children, onClose, title }) {
           onStartShouldSetResponder={() => true}
           style={styles.outside}
         />
-        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+        <View style={[styles.sheet, obscured && styles.obscured, { paddingBottom: insets.bottom }]}>
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
             <View style={styles.heading}>
               <Text heading={2} style={styles.title} variant="figure">
@@ -52,6 +54,7 @@ function buildStyles(colors) {
   return StyleSheet.create({
     content: { gap: space.md, padding: space.lg },
     heading: { alignItems: "center", flexDirection: "row", gap: space.md },
+    obscured: { opacity: 0 },
     outside: { flexGrow: 1, minHeight: space.xl },
     scrim: { backgroundColor: colors.scrim, flex: 1 },
     sheet: {

@@ -7,6 +7,6 @@ export const lock = {
   switch: "App lock",
   switchDetail: "Asks for your face, fingerprint or passcode",
   switchReason: "Change the app lock",
-  resting: "Paused, because this phone has no passcode",
+  paused: "Paused, because this phone has no passcode",
   needsPasscode: "Set a passcode in your phone's settings first. The app lock uses it.",
 };

@@ -6,7 +6,7 @@ import { t } from "../../locales";
 import { space } from "../../src/design";
 import { Button, ErrorText, Mark, Screen, Text } from "../ui";
 
-export function LockedDoor({ onViewChange, unlock }) {
+export function UnlockPrompt({ onViewChange, unlock }) {
   return (
     <Screen
       footer={

@@ -1,4 +1,4 @@
 import { createContext } from "react";
 
 /** True while the app lock hides the screens from the app switcher, without closing anything. */
-export const VeiledContext = createContext(false);
+export const ObscuredContext = createContext(false);
