@@ -4,11 +4,12 @@ import { t } from "../locales";
 import { clearChat } from "../state/coach";
 import { useAction } from "./useAction";
 
-export function useClearChat() {
+export function useClearChat(onCleared) {
   const [asking, setAsking] = useState(false);
   const action = useAction(async () => {
     await clearChat();
     setAsking(false);
+    onCleared?.();
     AccessibilityInfo.announceForAccessibility(t("coach.clear.done"));
   });
 

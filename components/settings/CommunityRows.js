@@ -1,0 +1,17 @@
+import { t } from "../../locales";
+import { RowGroup } from "../ui";
+import { LinkRow } from "./LinkRow";
+
+export function CommunityRows({ displayName, staff }) {
+  return (
+    <RowGroup title={t("settings.groups.community")}>
+      <LinkRow
+        label={t("settings.name.title")}
+        href="/settings/name"
+        value={displayName ?? t("settings.name.unset")}
+      />
+      <LinkRow label={t("settings.blocked")} href="/settings/blocked" />
+      {staff ? <LinkRow label={t("settings.moderation")} href="/moderation" /> : null}
+    </RowGroup>
+  );
+}
