@@ -1,6 +1,13 @@
-const release = require("../app.config.js");
+const createAppConfig = require("../app.config.js");
 
-// The release's paths are relative to the folder above this one.
+// The dev entry finds its server at run time, so the release's address is never used.
+const { extra, ...release } = createAppConfig(null, {
+  PASSKEY_DOMAIN: "leeward.test",
+  ...process.env,
+  SERVER_URL: "https://leeward.test",
+});
+
+// The release's paths are relative to the parent directory.
 const rebased = JSON.parse(JSON.stringify(release).replaceAll('"./', '"../'));
 
 module.exports = {
