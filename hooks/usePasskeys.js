@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { useServices } from "../context/ServicesContext";
-import { runErrand } from "../state/lock";
+import { runWithSystemUi } from "../state/lock";
 import { callServer } from "../state/server";
 import { explainWith } from "../utils/faults";
 import { useAction } from "./useAction";
@@ -24,7 +24,7 @@ export function usePasskeys() {
 
   const add = useAction(async () => {
     const options = await callServer("POST", "/auth/passkey/register-options");
-    const response = await runErrand(() => passkeys.create(options)).catch(
+    const response = await runWithSystemUi(() => passkeys.create(options)).catch(
       explainWith("settings.passkeys.notAdded"),
     );
     if (!response) return;
