@@ -37,8 +37,8 @@ of it as an umbrella: it does nothing about the climate, and it is very welcome 
 It has some plain, practical virtues as well. Counting takes up the part of your mind that would
 otherwise be bargaining. The long, deliberate breath is a movement you may be missing. And four
 rounds last about seventy-six seconds, so that when you finish you are a good way into the three
-minutes or so in which the strongest part of a craving often passes. It is also invisible. You can
-do it in a meeting or a queue, or across the table from a relative.
+minutes or so in which the strongest part of a craving often passes. It is also discreet. You can do
+it at your desk, on the bus, or across the table from a relative.
 
 Some people find that attending to their breath makes them more anxious. If you are one, leave it.
 Press your feet into the floor, and slowly name five things you can see. You can always skip the

@@ -11,8 +11,8 @@ untangling. If you drink tea, cola or energy drinks instead, read on with those 
 This part applies only if you are stopping something that burns, such as cigarettes or hookah.
 
 Substances in smoke make the liver clear caffeine faster. When the smoke stops, the same drink goes
-further. In one study, people who stopped smoking and kept up their usual caffeine had about twice
-as much of it in their bodies three weeks later.
+further. In one study, people who stopped smoking and carried on with caffeine had about twice as
+much of it in their bodies three weeks later.
 
 Too much caffeine feels a lot like withdrawal. So you can be jittery and wide awake at midnight, and
 put it all down to stopping, when some of it is simply the coffee. About half your usual amount is a

@@ -49,8 +49,8 @@ Your morning may have children in it, or start at four in the afternoon after a 
 details don't matter. What matters is that each step leads to the next with no gap to stand about
 in.
 
-And if you wake with a strong craving, don't read it as a forecast. It tells you that it is morning.
-It doesn't know anything about the afternoon.
+And if you wake with a strong craving, you don't have to wait for it to go before you get up. Put
+your feet on the floor, begin the routine, and let it come along.
 
 ## One small thing
 

@@ -5,11 +5,10 @@ export const movement = {
 This is not a lesson about getting fit. You won't need special shoes, and nobody is going to mention
 a gym again.
 
-It is about one narrow, useful finding. Researchers have asked people who smoke to go without for a
-while, then had some of them move about for a short time while the others stayed still. When those
-trials were gathered together, every one of them pointed the same way: the people who moved had less
-craving. The effect was seen for up to half an hour afterwards, and gentle kinds of movement worked
-too.
+It is about one narrow, useful finding. Researchers have tested what a short bout of movement does
+for people who smoke. When those trials were gathered together, every one of them pointed the same
+way: moving lowered craving. The effect was seen for up to half an hour afterwards, and gentle kinds
+of movement worked too.
 
 That is short relief, and it is all that we can promise. But a craving is a short problem. Half an
 hour will get you from the end of dinner to the start of the programme, or from a tense meeting to

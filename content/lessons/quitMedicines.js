@@ -10,8 +10,8 @@ medicines.
 
 Nicotine replacement comes as a patch, and in faster forms such as gum. There are also medicines
 without nicotine: varenicline, bupropion and cytisine, though cytisine is not sold in many
-countries. The World Health Organization recommends all of these for stopping tobacco, including
-hookah and heated tobacco, and says that they work best together with counselling.
+countries. The World Health Organization recommends all of these for stopping tobacco, and says that
+they work best together with counselling. Its guidance covers hookah and heated tobacco too.
 
 ## Do they make a real difference?
 
@@ -36,8 +36,8 @@ pregnant, talk to your midwife or doctor before using any of them.
 ## I take other medicines. Does stopping affect those?
 
 It can, if what you are stopping involves smoke. Substances in smoke make the liver clear certain
-medicines faster, so their levels can rise within days of stopping or even cutting down. This
-happens whether or not you use nicotine replacement.
+medicines faster, so their levels can rise within days of stopping, whether or not you use nicotine
+replacement. Even cutting down can matter.
 
 If you take anything regularly, tell your doctor or pharmacist that you are stopping. **If you take
 clozapine, olanzapine, theophylline or warfarin, contact them today.** Don't change a dose yourself.

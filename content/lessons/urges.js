@@ -26,9 +26,9 @@ Then carry on with whatever you were doing, even if some of the feeling is still
 along.
 
 It would be natural to judge this by whether the craving goes away. But in one trial, students who
-smoked were taught to observe their urges like this, and something more interesting happened. Their
-urges were just as strong as before. Over the next week they smoked less anyway. The feeling had
-stayed the same, and had less say in what they did.
+smoked were taught to observe their urges like this, and something more interesting happened. They
+felt their urges just as strongly. Over the next week they smoked less anyway. The feeling was still
+there, and had less say in what they did.
 
 So if you try this and think, "It didn't work, I still wanted one," look at what actually took
 place. You wanted one, and you sat there, and time went by. That is the whole skill.

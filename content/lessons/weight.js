@@ -16,9 +16,8 @@ For people who smoke, the benefit of stopping outweighs the gain. You are allowe
 still mind.
 
 What should you do about it? For the first weeks, probably not much. A strict diet on top of
-withdrawal means saying no to two things at once, all day, and hunger is easily confused with
-craving. One change at a time is plenty. Regular meals will make you steadier, and the question of
-weight will keep until you have more attention to spare.
+withdrawal means saying no to two things at once, all day. One change at a time is plenty. Keep to
+regular meals, and let the question of weight wait until you have more attention to spare.
 
 In the meantime, it can be interesting to notice what a trip to the kitchen is really for.
 
