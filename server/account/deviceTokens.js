@@ -20,12 +20,26 @@ export const deviceTokenRoutes = [
     body: device.pick({ token: true }),
     handle: ({ body, caller }, { db }) => forgetDevice(db, caller.userId, body.token),
   },
+  {
+    method: "post",
+    path: "/device-tokens/release",
+    access: "public",
+    networkLimit: "tokenReleasesByNetwork",
+    body: device.pick({ token: true }),
+    handle: releaseDeviceToken,
+  },
 ];
 
 export async function forgetDevice(db, userId, token) {
   await db
     .delete(deviceTokens)
     .where(and(eq(deviceTokens.token, token), eq(deviceTokens.userId, userId)));
+}
+
+// Public, because a device that signed out offline or whose session expired has no bearer token.
+// The response is the same whether or not `body.token` was registered.
+async function releaseDeviceToken({ body }, { db }) {
+  await db.delete(deviceTokens).where(eq(deviceTokens.token, body.token));
 }
 
 // A phone hears of one account only: the last that registered it.

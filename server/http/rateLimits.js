@@ -20,6 +20,7 @@ export function createRateLimits(db, { hashSecret, ipLimitPerHour }) {
     receiptsByUser: 60,
     reportsByUser: 30,
     signInsByNetwork: 5 * ipLimitPerHour,
+    tokenReleasesByNetwork: ipLimitPerHour,
     uncountedRepliesByUser: 60,
   };
   const limiters = Object.fromEntries(

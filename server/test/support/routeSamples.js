@@ -60,6 +60,7 @@ const SAMPLES = {
     body: { code: await requestCode(url, email), email },
   }),
   "POST /crisis-sessions": () => ({ body: aCrisis() }),
+  "POST /device-tokens/release": () => ({ body: { token: randomUUID() } }),
   "POST /entitlement": () => ({ body: { receipt: `dev:weekly:${randomUUID()}` } }),
   "POST /mod/bars": async (scene) => ({ body: { postId: (await othersPost(scene)).id } }),
   "POST /mod/queue": async ({ other }) => {
