@@ -10,11 +10,13 @@ const NIGHT = { endHour: 8, startHour: 22 };
 const AFTER_THE_NIGHT = { hour: 9, minute: 0 };
 
 const PLANNERS = {
-  evening: ({ rituals, times }, now) => daily(times.evening, now, rituals.filter(isCheckIn)),
+  evening: ({ rituals, times }, now) =>
+    planDailyReminders(times.evening, now, rituals.filter(isCheckIn)),
   headsUp: ({ hardestTime, quitAt }, now) =>
-    hardestTime ? daily(headsUpTimeFor(hardestTime), Math.max(now, quitAt), []) : [],
+    hardestTime ? planDailyReminders(headsUpTimeFor(hardestTime), Math.max(now, quitAt), []) : [],
   milestone: ({ since }) => milestonesFrom(since),
-  morning: ({ rituals, times }, now) => daily(times.morning, now, rituals.filter(isCommitment)),
+  morning: ({ rituals, times }, now) =>
+    planDailyReminders(times.morning, now, rituals.filter(isCommitment)),
 };
 
 /**
@@ -32,12 +34,14 @@ export function headsUpTimeFor({ hour }) {
   return { hour: (hour + 23) % 24, minute: 60 - HEADS_UP_MINUTES };
 }
 
-function daily(timeOfDay, from, doneRituals) {
-  const firstDay = localDayOf(from);
-  const doneDays = new Set(doneRituals.map(({ date }) => date));
-  return Array.from({ length: REMINDERS_PER_KIND }, (_, count) => shiftDay(firstDay, count))
-    .filter((day) => !doneDays.has(day))
-    .map((day) => ({ time: instantOn(day, timeOfDay) }));
+/** One reminder a day at `timeOfDay` after `startTime`, except on the dates of `completedRituals`. */
+function planDailyReminders(timeOfDay, startTime, completedRituals) {
+  const firstDay = localDayOf(startTime);
+  const completedDays = new Set(completedRituals.map(({ date }) => date));
+  return Array.from({ length: REMINDERS_PER_KIND }, (_, dayOffset) => shiftDay(firstDay, dayOffset))
+    .filter((day) => !completedDays.has(day))
+    .map((day) => ({ time: instantOn(day, timeOfDay) }))
+    .filter(({ time }) => time > startTime);
 }
 
 // One that waited out the night is dropped if the next is due by then.
