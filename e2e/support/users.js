@@ -56,22 +56,33 @@ export async function createMember(profile) {
   return user;
 }
 
-/** Opens the app on a phone where `user` is signed in. Later loads keep whatever the app stored. */
+/** Opens the app at `path` with `user` signed in. Reloads preserve what the app has stored. */
 export async function openAs(page, user, path = "/") {
+  const { more: hasMorePages, ...syncedRecords } = await user.call("GET", "/sync");
+  // A history of several pages is left for the app to sync, which it does on the root route.
+  const storageEntries = buildStorageEntries(user, hasMorePages ? {} : syncedRecords);
+
   await page.goto("/metadata.json");
-  await page.evaluate(
-    ({ accountId, token }) => {
-      localStorage.setItem("leeward-dev:token", JSON.stringify({ accountId, token }));
-      localStorage.setItem(
-        "leeward:device:session",
-        JSON.stringify({ value: { accountId }, version: 1 }),
-      );
-    },
-    { accountId: user.id, token: user.token },
-  );
-  await page.goto("/");
-  await page.getByRole("heading", { level: 1 }).waitFor();
+  await page.evaluate((entries) => {
+    for (const [key, value] of entries) localStorage.setItem(key, JSON.stringify(value));
+  }, storageEntries);
+  if (hasMorePages || path === "/") {
+    await page.goto("/");
+    await page.getByRole("heading", { level: 1 }).waitFor();
+  }
   if (path !== "/") await page.goto(path);
+}
+
+function buildStorageEntries({ id: accountId, token }, syncedRecords) {
+  const recordEntries = Object.entries(syncedRecords).map(([name, record]) => {
+    const value = Array.isArray(record) ? record.filter((row) => !row.deletedAt) : record;
+    return [`leeward:${accountId}:${name}`, { value, version: 1 }];
+  });
+  return [
+    ...recordEntries,
+    ["leeward:device:session", { value: { accountId }, version: 1 }],
+    ["leeward-dev:token", { accountId, token }],
+  ];
 }
 
 /** Runs SQL on the test database, for what no API call can arrange or see. */
