@@ -51,6 +51,7 @@ function buildStyles(colors) {
       flexDirection: "row",
       gap: space.sm,
       justifyContent: "center",
+      maxWidth: "100%",
       minHeight: 54,
       paddingHorizontal: space.base,
       paddingVertical: space.sm,
