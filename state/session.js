@@ -29,11 +29,11 @@ export async function beginSession({ account, token }) {
 }
 
 /** Works offline. The account's data stays on the phone, unseen, for its owner's return. */
-export async function signOut({ deviceToken } = {}) {
+export async function signOut() {
   const token = await readToken(currentAccountId());
   await endSession();
   // If the server cannot be told, the token is gone from the phone and expires by itself.
-  request("POST", "/auth/sign-out", { body: { deviceToken }, token }).catch(() => {});
+  request("POST", "/auth/sign-out", { token }).catch(() => {});
 }
 
 /** Signs out and erases all that is stored here for an account that the server has deleted. */

@@ -4,11 +4,9 @@ import { deviceTokens } from "../db/schema/index.js";
 
 const DEVICES_KEPT = 10;
 
-export const deviceToken = z.string().regex(/^[!-~]{1,1024}$/, "must be a push token");
-
 const device = z.object({
   platform: z.string().regex(/^[a-z]{1,20}$/, "must be a name such as ios or android"),
-  token: deviceToken,
+  token: z.string().regex(/^[!-~]{1,1024}$/, "must be a push token"),
 });
 
 export const deviceTokenRoutes = [

@@ -55,7 +55,6 @@ const SAMPLES = {
     const passkey = await addPasskey(member, origin);
     return { body: { response: passkey.get(await member.post("/auth/passkey/sign-in-options")) } };
   },
-  "POST /auth/sign-out": () => ({ body: { deviceToken: randomUUID() } }),
   "POST /auth/verify": async ({ member: { email, url } }) => ({
     body: { code: await requestCode(url, email), email },
   }),
