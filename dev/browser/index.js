@@ -6,6 +6,10 @@ import { browserSharing } from "./sharing";
 
 const TOKEN_KEY = "leeward-dev:token";
 
+// React Native provides these two globals, and Safari does not.
+globalThis.requestIdleCallback ??= (callback) => setTimeout(callback);
+globalThis.cancelIdleCallback ??= (callbackId) => clearTimeout(callbackId);
+
 export const browserServices = {
   lock: browserLock,
   openSystemSettings: async () =>
