@@ -32,6 +32,8 @@ function buildStyles(colors) {
     },
     body: { ...typography.lesson, color: colors.text },
     bullet_list_icon: marker,
+    // No italic font file is bundled, so emphasis uses weight and colour.
+    em: { color: colors.sage, fontFamily: fonts.medium, fontStyle: "normal" },
     heading2: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26, marginTop: space.base },
     list_item: { marginVertical: space.xs },
     ordered_list_icon: marker,

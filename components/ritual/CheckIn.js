@@ -20,7 +20,7 @@ export function CheckIn({ changed, onChoose, save, saved, scores, tried }) {
       {saved && !changed ? (
         <Inline centered style={styles.done}>
           <DoneMark />
-          <Text centered style={styles.doneWords} tone="sage" variant="bodyStrong">
+          <Text centered style={styles.doneLabel} tone="sage" variant="bodyStrong">
             {t("ritual.checkIn.done")}
           </Text>
         </Inline>
@@ -36,7 +36,7 @@ export function CheckIn({ changed, onChoose, save, saved, scores, tried }) {
 }
 
 const styles = StyleSheet.create({
-  // As tall as the button that it replaces, so that nothing jumps.
-  done: { minHeight: 54 },
-  doneWords: { flexShrink: 1 },
+  // The height of the button that it replaces, which prevents a layout shift.
+  done: { flexWrap: "nowrap", minHeight: 54 },
+  doneLabel: { flexShrink: 1 },
 });

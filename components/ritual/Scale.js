@@ -9,23 +9,25 @@ import { ErrorText, Inline, Text, Touchable } from "../ui";
 /** One question of the check-in. `name` is "mood" or "craving". */
 export function Scale({ missing, name, onChoose, score }) {
   const styles = useStyles(buildStyles);
-  const words = t(`ritual.checkIn.${name}`);
-  const ends = { [CHECK_IN_SCORES[0]]: words.low, [CHECK_IN_SCORES.at(-1)]: words.high };
+  const labels = t(`ritual.checkIn.${name}`);
+  const endLabels = { [CHECK_IN_SCORES[0]]: labels.low, [CHECK_IN_SCORES.at(-1)]: labels.high };
 
   return (
     <View style={styles.scale}>
       <Text heading={2} variant="cardTitle">
-        {words.question}
+        {labels.question}
       </Text>
-      <View aria-label={words.question} role="radiogroup" style={styles.steps}>
+      <View aria-label={labels.question} role="radiogroup" style={styles.steps}>
         {CHECK_IN_SCORES.map((value) => (
           <Touchable
             aria-checked={value === score}
-            aria-label={ends[value] && t("ritual.checkIn.scaleEnd", { value, word: ends[value] })}
+            aria-label={
+              endLabels[value] && t("ritual.checkIn.scaleEnd", { value, word: endLabels[value] })
+            }
             key={value}
             onPress={() => onChoose(name, value)}
             role="radio"
-            style={[styles.step, value === score && styles.chosen]}
+            style={[styles.step, value === score && styles.selected]}
           >
             <Text variant="cardTitle">{formatNumber(value)}</Text>
           </Touchable>
@@ -33,25 +35,27 @@ export function Scale({ missing, name, onChoose, score }) {
       </View>
       <Inline aria-hidden spread>
         <Text tone="faint" variant="label">
-          {words.low}
+          {labels.low}
         </Text>
         <Text tone="faint" variant="label">
-          {words.high}
+          {labels.high}
         </Text>
       </Inline>
-      <ErrorText>{missing && words.missing}</ErrorText>
+      <ErrorText>{missing && labels.missing}</ErrorText>
     </View>
   );
 }
 
 function buildStyles(colors) {
   return StyleSheet.create({
-    chosen: { backgroundColor: colors.sageSoft, borderColor: colors.sage, borderWidth: 2 },
     scale: { gap: space.sm },
+    selected: { backgroundColor: colors.sageSoft, borderColor: colors.sage },
     step: {
       alignItems: "center",
       backgroundColor: colors.inset,
+      borderColor: colors.inset,
       borderRadius: radius.control,
+      borderWidth: 2,
       flex: 1,
       justifyContent: "center",
       minHeight: TOUCH_TARGET + space.xs,
