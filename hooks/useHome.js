@@ -1,6 +1,7 @@
 import { trackMilestones } from "@leeward/rules/milestones";
 import { acknowledgeSetAside, useSetAside } from "../state/outbox";
 import { useClock } from "../state/clock";
+import { useMessages } from "../state/messages";
 import { useSynced } from "../state/synced";
 import { useAction } from "./useAction";
 import { useProgress } from "./useProgress";
@@ -9,6 +10,7 @@ import { useRitualDay } from "./useRitualDay";
 export function useHome() {
   const progress = useProgress();
   return {
+    messageCount: useMessages().length,
     nextMilestone: trackMilestones(progress.minutes).find(({ unlocked }) => !unlocked),
     partOfDay: useClock(partOfDayAt),
     profile: useSynced("profile"),

@@ -12,7 +12,8 @@ import { useSecondsSince } from "../../hooks/useSecondsSince";
 import { t } from "../../locales";
 
 export default function HomeScreen() {
-  const { nextMilestone, partOfDay, profile, progress, ritualDay, setAside } = useHome();
+  const { messageCount, nextMilestone, partOfDay, profile, progress, ritualDay, setAside } =
+    useHome();
   return (
     <Screen footer={<CrisisButton />} tabbed>
       <Greeting partOfDay={partOfDay} today={ritualDay.today} />
@@ -23,7 +24,7 @@ export default function HomeScreen() {
       <SetAsideNotice {...setAside} />
       <TodayCards
         countdownMinutes={progress.countdownMinutes}
-        messageCount={0}
+        messageCount={messageCount}
         nextMilestone={nextMilestone}
         products={profile.products}
         ritualDay={ritualDay}

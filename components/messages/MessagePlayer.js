@@ -3,33 +3,35 @@ import { useState } from "react";
 
 import { t } from "../../locales";
 import { Loading, Notice } from "../ui";
-import { FilmPlayer } from "./FilmPlayer";
-import { VoicePlayer } from "./VoicePlayer";
+import { AudioPlayer } from "./AudioPlayer";
+import { VideoPlayer } from "./VideoPlayer";
 
 /**
- * Plays a message from usePlayable. With `startAfterSec` it counts down and starts by itself,
- * unless paused first. `onEnd` and `onFault` say that it has played through or will not play.
+ * Plays a `message` returned by usePlayable. With `startAfterSec`, playback starts after that
+ * countdown unless the user pauses first. `active={false}` pauses both. `onEnd` is called when
+ * playback completes, and `onError` when the file cannot be decoded.
  */
-export function MessagePlayer({ message, onEnd, onFault, startAfterSec }) {
-  const [brokenUri, setBrokenUri] = useState(null);
+export function MessagePlayer({ active, message, onEnd, onError, startAfterSec }) {
+  const [failedUri, setFailedUri] = useState(null);
   const { durationSec, fileUri, kind } = message;
-  const Player = kind === "video" ? FilmPlayer : VoicePlayer;
+  const Player = kind === "video" ? VideoPlayer : AudioPlayer;
 
-  function giveUp() {
-    setBrokenUri(fileUri);
-    onFault?.();
+  function handleError() {
+    setFailedUri(fileUri);
+    onError?.();
   }
 
   if (fileUri === undefined) return <Loading />;
-  if (fileUri === null || fileUri === brokenUri) {
-    return <Notice icon={CircleAlert} tone="warning" {...t("messages.player.broken")} />;
+  if (fileUri === null || fileUri === failedUri) {
+    return <Notice icon={CircleAlert} tone="warning" {...t("messages.player.error")} />;
   }
   return (
     <Player
+      active={active}
       durationSec={durationSec}
       key={fileUri}
       onEnd={onEnd}
-      onFault={giveUp}
+      onError={handleError}
       startAfterSec={startAfterSec}
       uri={fileUri}
     />

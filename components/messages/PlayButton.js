@@ -7,15 +7,15 @@ import { radius } from "../../src/design";
 import { Touchable } from "../ui";
 import { Disc } from "./Disc";
 
-export function PlayButton({ size, transport: { running, toggle } }) {
+export function PlayButton({ playback: { isRunning, togglePlayback }, size }) {
   const colors = useColors();
   return (
     <Touchable
-      aria-label={t(running ? "messages.player.pause" : "messages.player.play")}
-      onPress={toggle}
+      aria-label={t(isRunning ? "messages.player.pause" : "messages.player.play")}
+      onPress={togglePlayback}
       style={ROUND}
     >
-      <Disc fill={colors.onAccent} glyph={running ? Pause : Play} size={size} />
+      <Disc fill={colors.onAccent} glyph={isRunning ? Pause : Play} size={size} />
     </Touchable>
   );
 }

@@ -5,14 +5,14 @@ import { space } from "../../src/design";
 import { formatPlayTime } from "../../utils/playTime";
 import { Inline, Meter, Text } from "../ui";
 
-export function PlayPosition({ durationSec, transport: { countdown, positionSec } }) {
+export function PlayPosition({ durationSec, playback: { countdownSec, positionSec } }) {
   return (
     <View style={styles.position}>
       <Meter fill={positionSec / durationSec} label={t("messages.player.position")} />
       <Inline spread>
-        <Text style={styles.time} tone={countdown ? "sage" : "secondary"} variant="labelStrong">
-          {countdown
-            ? t("messages.player.startsIn", { seconds: countdown })
+        <Text style={styles.time} tone={countdownSec ? "sage" : "secondary"} variant="labelStrong">
+          {countdownSec
+            ? t("messages.player.startsIn", { seconds: countdownSec })
             : formatPlayTime(Math.min(Math.max(positionSec, 0), durationSec))}
         </Text>
         <Text style={styles.time} tone="faint" variant="label">

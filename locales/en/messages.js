@@ -10,10 +10,12 @@ export const messages = {
   kinds: { audio: "Voice", video: "Video" },
   item: {
     detail: "%{kind} · %{length} · %{day}",
+    hint: "Plays this message",
     newest: "Plays in a crisis",
     options: "Options for %{title}",
+    recorded: "Recorded %{when}",
   },
-  unkept: {
+  unsaved: {
     title: "A recording is waiting",
     body: "It hasn't been kept yet. Play it back and decide.",
     action: "Play it back",
@@ -23,10 +25,10 @@ export const messages = {
     defaults: { audio: "Voice message", video: "Video message" },
   },
   rename: { action: "Rename", title: "Rename message" },
-  dropName: {
-    title: "Leave the new name?",
+  discardName: {
+    title: "Discard the new name?",
     body: "The message will keep the name that it had.",
-    action: "Leave it",
+    action: "Discard",
     cancel: "Keep editing",
   },
   delete: {
@@ -38,7 +40,7 @@ export const messages = {
     play: "Play",
     position: "Played so far",
     startsIn: "Starts in %{seconds}",
-    broken: {
+    error: {
       title: "This recording won't play",
       body: "Its file is damaged or no longer on this phone. You can delete it and record a new one.",
     },
@@ -50,7 +52,6 @@ export const messages = {
     running: "Recording",
     stop: "Stop recording",
     limit: "of %{limit}",
-    secondsLeft: { one: "1 second left", other: "%{count} seconds left" },
     firstTime: {
       title: "It stays on this phone",
       body: "Messages are never uploaded or backed up, so they won't move to a new phone.",
@@ -64,8 +65,8 @@ export const messages = {
   },
   preview: {
     title: "Play it back",
-    keep: "Keep message",
-    again: "Record again",
+    save: "Keep message",
+    retry: "Record again",
     interrupted: {
       title: "The recording was interrupted",
       body: "What you said until then is here. Keep it, or record again.",
@@ -76,7 +77,7 @@ export const messages = {
     body: "It hasn't been kept, and it can't be brought back.",
     action: "Discard",
   },
-  refused: {
+  permissionDenied: {
     camera: {
       title: "Leeward can't use the camera",
       body: "Allow the camera in your phone's settings to record a video. A voice message needs only the microphone.",
@@ -86,9 +87,9 @@ export const messages = {
       body: "Every message needs your voice. Allow the microphone in your phone's settings, then come back here.",
     },
     openSettings: "Open phone settings",
-    voiceOnly: "Record audio only",
+    audioOnly: "Record audio only",
   },
-  faults: {
+  errors: {
     broken:
       "The recording was cut off, so nothing was saved. If a call or another app is using the camera or microphone, try again after it.",
     noSpace: "This phone has no room for the recording. Free some space and try again.",

@@ -9,21 +9,21 @@ import { space } from "../../src/design";
 import { Halo } from "./Halo";
 import { PlayButton } from "./PlayButton";
 import { PlayPosition } from "./PlayPosition";
-import { useTransport } from "./useTransport";
+import { usePlayback } from "./usePlayback";
 
-export function VoicePlayer({ durationSec, onEnd, onFault, startAfterSec, uri }) {
+export function AudioPlayer({ active, durationSec, onEnd, onError, startAfterSec, uri }) {
   const player = useAudioPlayer({ uri });
-  const { playing } = useAudioPlayerStatus(player);
-  const transport = useTransport(player, playing, startAfterSec);
+  const { playing: isPlaying } = useAudioPlayerStatus(player);
+  const playback = usePlayback(player, { active, isPlaying, startAfterSec });
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   useEffect(() => {
-    // If this is refused, the message still plays wherever the ringer is on.
+    // If this rejects, playback still works outside silent mode.
     setAudioModeAsync(PLAYBACK_AUDIO_MODE).catch(() => {});
   }, []);
 
   useEventListener(player, "playbackStatusUpdate", ({ didJustFinish, error }) => {
-    if (error) onFault();
+    if (error) onError();
     if (!didJustFinish) return;
     player.pause();
     player.seekTo(0);
@@ -32,10 +32,10 @@ export function VoicePlayer({ durationSec, onEnd, onFault, startAfterSec, uri })
 
   return (
     <View style={styles.player}>
-      <Halo swell={playing ? 1 : 0}>
-        <PlayButton size={96} transport={transport} />
+      <Halo swell={isPlaying ? 1 : 0}>
+        <PlayButton size={96} playback={playback} />
       </Halo>
-      <PlayPosition durationSec={durationSec} transport={transport} />
+      <PlayPosition durationSec={durationSec} playback={playback} />
     </View>
   );
 }

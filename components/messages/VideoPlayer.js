@@ -6,25 +6,25 @@ import { useStyles } from "../../context/ThemeContext";
 import { radius, space } from "../../src/design";
 import { PlayButton } from "./PlayButton";
 import { PlayPosition } from "./PlayPosition";
-import { useTransport } from "./useTransport";
+import { usePlayback } from "./usePlayback";
 
-// What a page needs around the picture, so that Pause is in sight without scrolling.
-const SURROUNDINGS_HEIGHT = 480;
+// Window height reserved for the rest of the page, so that Pause is visible without scrolling.
+const RESERVED_HEIGHT = 480;
 
-function configure(player) {
-  // A private message must not appear on a nearby television.
+function configurePlayer(player) {
+  // Messages are private, so AirPlay is disabled.
   player.allowsExternalPlayback = false;
   player.audioMixingMode = "doNotMix";
 }
 
-export function FilmPlayer({ durationSec, onEnd, onFault, startAfterSec, uri }) {
+export function VideoPlayer({ active, durationSec, onEnd, onError, startAfterSec, uri }) {
   const styles = useStyles(buildStyles);
   const { height } = useWindowDimensions();
-  const player = useVideoPlayer(uri, configure);
+  const player = useVideoPlayer(uri, configurePlayer);
   const { isPlaying } = useEvent(player, "playingChange", { isPlaying: false });
-  const transport = useTransport(player, isPlaying, startAfterSec);
+  const playback = usePlayback(player, { active, isPlaying, startAfterSec });
 
-  useEventListener(player, "statusChange", ({ status }) => status === "error" && onFault());
+  useEventListener(player, "statusChange", ({ status }) => status === "error" && onError());
   useEventListener(player, "playToEnd", () => {
     player.pause();
     player.seekBy(-player.currentTime);
@@ -33,21 +33,21 @@ export function FilmPlayer({ durationSec, onEnd, onFault, startAfterSec, uri }) 
 
   return (
     <View style={styles.player}>
-      <View aria-hidden style={[styles.frame, { height: height - SURROUNDINGS_HEIGHT }]}>
+      <View aria-hidden style={[styles.frame, { height: height - RESERVED_HEIGHT }]}>
         <VideoView
           allowsVideoFrameAnalysis={false}
           contentFit="contain"
           nativeControls={false}
           player={player}
           playsInline
-          style={styles.picture}
+          style={styles.video}
           surfaceType="textureView"
         />
       </View>
       <View style={styles.controls}>
-        <PlayButton size={72} transport={transport} />
+        <PlayButton size={72} playback={playback} />
         <View style={styles.position}>
-          <PlayPosition durationSec={durationSec} transport={transport} />
+          <PlayPosition durationSec={durationSec} playback={playback} />
         </View>
       </View>
     </View>
@@ -64,7 +64,7 @@ function buildStyles(colors) {
       minHeight: 150,
       overflow: "hidden",
     },
-    picture: { height: "100%", width: "100%" },
+    video: { height: "100%", width: "100%" },
     player: { alignSelf: "stretch", gap: space.base },
     position: { flex: 1, paddingTop: space.base },
   });

@@ -1,0 +1,81 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+
+import { useServices } from "../context/ServicesContext";
+import { t } from "../locales";
+import { readTake } from "../services/takes";
+import { currentAccountId } from "../state/accountStore";
+import { keepMessage, useMessages } from "../state/messages";
+import { useAction } from "./useAction";
+import { useBackButton } from "./useBackButton";
+import { useMessageTitleField } from "./useMessageTitleField";
+import { usePlayable } from "./usePlayable";
+import { useRecorder } from "./useRecorder";
+
+function returnToList() {
+  router.dismissTo("/messages");
+}
+
+/** The record screen. Its `fileName` route parameter opens the preview of an unsaved recording. */
+export function useNewMessage() {
+  const { recordings } = useServices();
+  const { fileName } = useLocalSearchParams();
+  const messages = useMessages();
+  const [accountId] = useState(currentAccountId);
+  // A saved message must not open in the preview, where Discard would delete its file.
+  const [recording, setRecording] = useState(() =>
+    messages.some((message) => message.fileName === fileName) ? null : readTake(fileName),
+  );
+  // Why the discard dialog is open: "retry" or "exit". Null while it is closed.
+  const [discardReason, setDiscardReason] = useState(null);
+  const recorder = useRecorder(accountId, setRecording);
+  const playableRecording = usePlayable(recording);
+  const kind = recording?.kind ?? recorder.kind;
+  const titleField = useMessageTitleField(t(`messages.name.defaults.${kind}`));
+  const phase = getPhase(recording, recorder.progress);
+
+  const saveAction = useAction(async () => {
+    if (!titleField.isValid) return;
+    await keepMessage(accountId, recording, titleField.title);
+    returnToList();
+  });
+
+  const discardAction = useAction(async () => {
+    await recordings.remove(accountId, recording.fileName);
+    saveAction.clearError();
+    recorder.selectKind(kind);
+    setRecording(null);
+    setDiscardReason(null);
+    if (discardReason === "exit") returnToList();
+  });
+
+  function handleBack() {
+    if (phase === "recording") recorder.stopRecording();
+    else if (phase === "preview") setDiscardReason("exit");
+    else returnToList();
+  }
+
+  useBackButton(handleBack, phase !== "setup");
+
+  return {
+    handleBack,
+    isFirstMessage: messages.length === 0,
+    phase,
+    previewProps: {
+      discardDialog: discardReason && {
+        action: discardAction,
+        onCancel: () => setDiscardReason(null),
+      },
+      onRetry: () => setDiscardReason("retry"),
+      recording: playableRecording,
+      saveAction,
+      titleFieldProps: titleField.props,
+    },
+    recorder,
+  };
+}
+
+function getPhase(recording, progress) {
+  if (recording) return "preview";
+  return progress ? "recording" : "setup";
+}
