@@ -4,6 +4,7 @@ export const crisis = {
   position: "Step %{number} of %{total}",
   previous: "Previous step",
   breathing: {
+    title: "Breathe",
     circle: "Breathing circle: in for 4 seconds, hold for 7, out for 8",
     count: "Breath %{breath} of %{total}",
     exhale: "Breathe out",
@@ -13,7 +14,7 @@ export const crisis = {
     safety:
       "Sit down if you can, and don't do this while driving. Skip the hold if you are pregnant or have a heart or lung condition. If you feel dizzy, breathe normally.",
   },
-  message: { title: "A message from you", subtitle: "You made this for a moment like now." },
+  message: { title: "A message from you" },
   distractions: {
     title: "Let it pass",
     subtitle: "The strongest part often passes in about three minutes. Longer is normal too.",
@@ -21,18 +22,17 @@ export const crisis = {
     trigger: "What set this off?",
     optional: "Optional",
     moreTriggers: "Something else",
-    ownPlan: "Your plan",
+    savedPlan: "Your plan",
     suggestedPlan: "One thing to try",
     ifThen: "If %{cue}, then I will %{action}",
     list: "Do one thing now",
   },
   exercise: {
     another: "Try something else",
-    doneBody: "Notice how the craving feels now. Stronger, softer or the same, you stayed with it.",
-    doneTitle: "That's time on your side",
     next: "Next",
-    noticed: "Noticed %{number} of %{total}",
-    part: "%{number} of %{total}",
+    found: "Found %{number} of %{total}",
+    finish: "I feel ready to finish",
+    complete: "Notice the craving now. Stronger, softer or the same, you stayed with it.",
     tapEach: "Tap a circle for each one.",
     timeLeft: "%{time} left",
   },
@@ -41,7 +41,7 @@ export const crisis = {
       title: "Ride the wave",
       detail: "Watch the urge rise and fall · 1 min",
       picture: "A small boat rides over one wave",
-      cues: [
+      instructions: [
         "Notice the urge. There is nothing to fight and nothing to fix.",
         "Where is it in your body? Your chest, your throat, your hands?",
         "Say to yourself, “I am noticing an urge.” Let it be as big as it is.",
@@ -52,7 +52,7 @@ export const crisis = {
     senses: {
       title: "5-4-3-2-1 grounding",
       detail: "Come back to your senses",
-      cues: [
+      instructions: [
         "Find five things you can see.",
         "Notice four things you can feel.",
         "Listen for three sounds.",
@@ -63,7 +63,7 @@ export const crisis = {
     walk: {
       title: "Take a short walk",
       detail: "Indoors counts too · 3 min",
-      cues: [
+      instructions: [
         "Move away from where the craving began, at any pace that suits you.",
         "Feel the ground pass beneath you. Count ten steps, then start again.",
         "Look up. Find something you have never noticed here.",
@@ -73,7 +73,7 @@ export const crisis = {
     water: {
       title: "Sip cold water",
       detail: "One glass, slowly",
-      cues: [
+      instructions: [
         "Pour a glass of water, as cold as you like it.",
         "Hold it in both hands and feel the cool of the glass.",
         "Take three small sips, with a slow breath after each.",
@@ -83,9 +83,10 @@ export const crisis = {
     text: {
       title: "Text someone",
       detail: "The words are ready for you",
-      lead: "Pick a message, then choose who gets it. You can change it before it goes.",
+      heading: "You don't have to do this alone.",
+      hint: "Pick a message, then choose who gets it.",
       cannotOpen: "That didn't open here. You can type the same words in any messaging app.",
-      drafts: [
+      templates: [
         "I'm having a craving. Can you keep me company for a few minutes?",
         "Distract me, please. What was the best part of your day?",
         "I'm riding out a craving. No need to reply, it helps just to tell you.",
@@ -94,7 +95,7 @@ export const crisis = {
     unclench: {
       title: "Tense and let go",
       detail: "Loosen hands, shoulders and face · 1 min",
-      cues: [
+      instructions: [
         "Make two fists and hold them, gently. Skip anything that hurts.",
         "Let go. Feel your fingers grow warm and heavy.",
         "Lift your shoulders towards your ears.",
@@ -106,7 +107,7 @@ export const crisis = {
     taste: {
       title: "Change the taste",
       detail: "Give your mouth something else",
-      cues: [
+      instructions: [
         "Get up, and leave your cup or plate where it is.",
         "Brush your teeth, or find a mint, some gum or a piece of fruit.",
         "Give the new taste all your attention for three slow breaths.",
@@ -115,7 +116,7 @@ export const crisis = {
     naming: {
       title: "Play a naming game",
       detail: "Works anywhere, and nobody can tell",
-      cues: [
+      instructions: [
         "Name five places you would like to visit.",
         "Name five foods that begin with P.",
         "Name five songs you know by heart.",
@@ -143,21 +144,19 @@ export const crisis = {
   resisted: {
     title: "You let it pass",
     body: "Each time is practice for the next. If it comes back, so can you.",
-    count: { one: "craving passed", other: "cravings passed" },
-    run: "%{time} free, and still counting.",
+    countLabel: { one: "craving passed", other: "cravings passed" },
+    freeTime: "%{time} free, and still counting.",
   },
   slipped: {
     title: "You can start again right now",
     body: "A slip is one moment. Put away whatever is left, and make the next hour a free one.",
-    bodyBeforeQuit:
-      "Your quit date is still ahead, so your counters stay as they are. This was practice.",
-    kept: "What you still have",
-    run: "Time free before this",
+    retained: "What you still have",
+    freeTime: "Time free before this",
     money: "Money saved",
-    passed: "Cravings passed",
+    resistedCount: "Cravings passed",
     streak: "Check-in streak",
     days: { one: "1 day", other: "%{count} days" },
     undo: "Undo, it wasn't a slip",
-    skipNote: "Leave without the note",
+    discardNote: "Leave without the note",
   },
 };

@@ -1,0 +1,39 @@
+import Check from "lucide-react-native/icons/check";
+import { View } from "react-native";
+import { t } from "../../locales";
+import { formatDuration, formatNumber } from "../../utils/format";
+import { goBack } from "../../utils/navigation";
+import { Button, Divider, Screen, Text } from "../ui";
+import { CenteredContent } from "./CenteredContent";
+import { IconRing } from "./IconRing";
+
+export function ResistedOutcome({ summary: { freeMinutes, resistedCount } }) {
+  return (
+    <Screen footer={<Button label={t("common.done")} onPress={goBack} />}>
+      <CenteredContent>
+        <IconRing icon={Check} />
+        <Text centered heading={1} variant="title">
+          {t("crisis.resisted.title")}
+        </Text>
+        <Text centered tone="secondary">
+          {t("crisis.resisted.body")}
+        </Text>
+        <Divider />
+        <View accessible>
+          <Text centered variant="hero">
+            {formatNumber(resistedCount)}
+          </Text>
+          <Text centered variant="bodyStrong">
+            {t("crisis.resisted.countLabel", { count: resistedCount })}
+          </Text>
+        </View>
+        <Divider />
+        {freeMinutes > 0 ? (
+          <Text centered tone="secondary">
+            {t("crisis.resisted.freeTime", { time: formatDuration(freeMinutes) })}
+          </Text>
+        ) : null}
+      </CenteredContent>
+    </Screen>
+  );
+}

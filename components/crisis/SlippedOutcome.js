@@ -1,0 +1,42 @@
+import { t } from "../../locales";
+import { HelplineButton } from "../helplines";
+import { NoteField, NoteHelplines } from "../slips";
+import { Button, ErrorText, Inline, Mark, PageHeader, Screen } from "../ui";
+import { RetainedProgress } from "./RetainedProgress";
+
+export function SlippedOutcome({ field, helplines, onDiscardNote, save, summary, undo }) {
+  return (
+    <Screen
+      footer={
+        <>
+          <ErrorText>{save.error}</ErrorText>
+          <Button busy={save.busy} label={t("common.done")} onPress={save.run} />
+          {save.error || field.error ? (
+            <Button
+              label={t("crisis.slipped.discardNote")}
+              onPress={onDiscardNote}
+              variant="quiet"
+            />
+          ) : null}
+        </>
+      }
+      // A new key resets the scroll offset, which reveals the helplines.
+      key={helplines.need}
+    >
+      <NoteHelplines {...helplines} />
+      <Inline spread>
+        <Mark size={44} />
+        <HelplineButton />
+      </Inline>
+      <PageHeader
+        eyebrow={t("slips.logged.title")}
+        subtitle={t(summary.isBeforeQuit ? "slips.logged.beforeQuit" : "crisis.slipped.body")}
+        title={t("crisis.slipped.title")}
+      />
+      <RetainedProgress {...summary} />
+      <NoteField {...field} />
+      <ErrorText>{undo.error}</ErrorText>
+      <Button label={t("crisis.slipped.undo")} onPress={undo.run} variant="quiet" />
+    </Screen>
+  );
+}

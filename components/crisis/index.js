@@ -1,0 +1,9 @@
+export { CenteredContent } from "./CenteredContent";
+export { ClosingQuestion } from "./ClosingQuestion";
+export { CoachStep } from "./CoachStep";
+export { CrisisLayout } from "./CrisisLayout";
+export { HelplineStep } from "./HelplineStep";
+export { IconRing } from "./IconRing";
+export { MessageStep } from "./MessageStep";
+export { ResistedOutcome } from "./ResistedOutcome";
+export { SlippedOutcome } from "./SlippedOutcome";

@@ -1,0 +1,4 @@
+export { DistractionStep } from "./DistractionStep";
+export { ShareExercise } from "./ShareExercise";
+export { SteppedExercise } from "./SteppedExercise";
+export { TimedExercise } from "./TimedExercise";

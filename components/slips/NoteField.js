@@ -1,0 +1,15 @@
+import { TEXT_LIMITS } from "@leeward/rules/limits";
+import { t } from "../../locales";
+import { Field } from "../ui";
+
+export function NoteField(props) {
+  return (
+    <Field
+      label={t("slips.note.label")}
+      limit={TEXT_LIMITS.slipNote}
+      multiline
+      placeholder={t("slips.note.placeholder")}
+      {...props}
+    />
+  );
+}

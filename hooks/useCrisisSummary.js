@@ -1,0 +1,27 @@
+import { getFreeMinutesBefore } from "@leeward/rules/slips";
+import { t } from "../locales";
+import { useSynced } from "../state/synced";
+import { useCue } from "./useCue";
+import { useProgress } from "./useProgress";
+import { useRitualDay } from "./useRitualDay";
+
+/** Announces the `outcome` of a crisis that ended at `endedAt`, and returns its page's figures. */
+export function useCrisisSummary({ endedAt, outcome }) {
+  const { currency, quitAt } = useSynced("profile");
+  const sessions = useSynced("crisisSessions");
+  const slipTimes = useSynced("slips").map(({ at }) => Date.parse(at));
+  const { countdownMinutes, money } = useProgress();
+  useCue(t(`crisis.${outcome}.title`), true, "soft");
+
+  return {
+    currency,
+    freeMinutes: getFreeMinutesBefore(Date.parse(endedAt), {
+      quitAt: Date.parse(quitAt),
+      slipTimes,
+    }),
+    isBeforeQuit: countdownMinutes > 0,
+    money,
+    resistedCount: sessions.filter((session) => session.outcome === "resisted").length,
+    streak: useRitualDay().streak,
+  };
+}
