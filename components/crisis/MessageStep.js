@@ -1,5 +1,5 @@
 import { t } from "../../locales";
-import { MessagePlayer } from "../messages";
+import { MessagePlayer } from "../messages/MessagePlayer";
 import { PageHeader } from "../ui";
 import { CenteredContent } from "./CenteredContent";
 import { CrisisLayout } from "./CrisisLayout";
@@ -16,7 +16,7 @@ export function MessageStep({ active, layout, message, onPlaybackError }) {
           <MessagePlayer
             active={active}
             message={message}
-            onFault={onPlaybackError}
+            onError={onPlaybackError}
             startAfterSec={AUTOPLAY_DELAY_SEC}
           />
         </CenteredContent>
