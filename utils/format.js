@@ -9,6 +9,7 @@ const DATE_STYLES = {
   date: { day: "numeric", month: "long", year: "numeric" },
   dateTime: { day: "numeric", hour: "numeric", minute: "2-digit", month: "short" },
   day: { day: "numeric", month: "long" },
+  hour: { hour: "numeric" },
   month: { month: "long", year: "numeric" },
   shortDay: { day: "numeric", month: "short" },
   time: { hour: "numeric", minute: "2-digit" },

@@ -6,14 +6,17 @@ import {
   SetAsideNotice,
   TodayCards,
 } from "../../components/home";
+import { HomeNotices } from "../../components/notices";
 import { Divider, Screen } from "../../components/ui";
 import { useHome } from "../../hooks/useHome";
+import { useHomeNotices } from "../../hooks/useHomeNotices";
 import { useSecondsSince } from "../../hooks/useSecondsSince";
 import { t } from "../../locales";
 
 export default function HomeScreen() {
   const { messageCount, nextMilestone, partOfDay, profile, progress, ritualDay, setAside } =
     useHome();
+  const notices = useHomeNotices(progress);
   return (
     <Screen footer={<CrisisButton />} tabbed>
       <Greeting partOfDay={partOfDay} today={ritualDay.today} />
@@ -22,6 +25,7 @@ export default function HomeScreen() {
       <Counters profile={profile} progress={progress} />
       <Divider />
       <SetAsideNotice {...setAside} />
+      <HomeNotices {...notices} />
       <TodayCards
         countdownMinutes={progress.countdownMinutes}
         messageCount={messageCount}

@@ -1,13 +1,42 @@
+import { router, useLocalSearchParams } from "expo-router";
 import { MilestoneTimeline } from "../../components/health";
-import { PageHeader, Screen } from "../../components/ui";
+import { PlanView } from "../../components/plan";
+import { ProgressView } from "../../components/progress";
+import { PageHeader, Screen, Segmented } from "../../components/ui";
 import { useMilestones } from "../../hooks/useMilestones";
+import { usePlanView } from "../../hooks/usePlanView";
+import { useProgressView } from "../../hooks/useProgressView";
 import { t } from "../../locales";
 
+const VIEWS = ["health", "progress", "plan"];
+
 export default function JourneyScreen() {
+  const params = useLocalSearchParams();
+  const view = VIEWS.includes(params.view) ? params.view : "health";
   return (
     <Screen tabbed>
       <PageHeader title={t("journey.title")} />
-      <MilestoneTimeline {...useMilestones()} />
+      <Segmented
+        onChange={(value) => router.setParams({ view: value })}
+        options={VIEWS.map((value) => ({ label: t(`journey.views.${value}`), value }))}
+        value={view}
+      />
+      {view === "health" ? <HealthContainer /> : null}
+      {view === "progress" ? <ProgressContainer /> : null}
+      {view === "plan" ? <PlanContainer /> : null}
     </Screen>
   );
+}
+
+// One container per view, so that only the selected view loads its modules and runs its hook.
+function HealthContainer() {
+  return <MilestoneTimeline {...useMilestones()} />;
+}
+
+function ProgressContainer() {
+  return <ProgressView {...useProgressView()} />;
+}
+
+function PlanContainer() {
+  return <PlanView {...usePlanView()} />;
 }

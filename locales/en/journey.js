@@ -14,22 +14,21 @@ export const journey = {
   notices: {
     milestone: {
       title: "%{time} free",
-      body: "You've reached a new milestone. %{title}.",
-      read: "Read about it",
-      close: "Got it",
+      body: "You've reached a new milestone: %{title}.",
+      open: "Read about it",
     },
-    slips: {
+    repeatedSlips: {
       title: "It's been a hard few days",
       body: "You can carry on from here, or take a fresh start with a new date. Your history stays either way, and a quit line adviser can help you plan.",
       newDate: "Pick a new quit date",
       quitLine: "Find a quit line",
-      close: "I'll carry on",
+      dismiss: "I'll carry on",
     },
-    welcome: {
+    welcomeBack: {
       title: "Good to have you back",
       body: "However the last few days went, you can pick up from here. If anything happened, logging it keeps your numbers true.",
-      log: "Log a slip",
-      close: "Nothing to log",
+      logSlip: "Log a slip",
+      dismiss: "Nothing to log",
     },
   },
 };

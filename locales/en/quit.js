@@ -27,6 +27,7 @@ export const quit = {
     notPrice: "Enter an amount, such as %{example}.",
     notWhole: "Enter a whole number, such as 12.",
     priceTooHigh: "That amount is more than we can count. Check it for an extra digit.",
+    priceZero: "Enter an amount above zero.",
     unitsOutOfRange: "Enter a number from 1 to %{most}.",
   },
   medicinesTitle: "If you take regular medicines",

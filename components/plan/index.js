@@ -1,0 +1,5 @@
+export { PlanEditor } from "./PlanEditor";
+export { PlanView } from "./PlanView";
+export { ReadyChecklist } from "./ReadyChecklist";
+export { ReasonsForm } from "./ReasonsForm";
+export { SavingsGoalForm } from "./SavingsGoalForm";
