@@ -9,6 +9,7 @@ import { legal } from "./legal";
 import { lock } from "./lock";
 import { messages } from "./messages";
 import { milestones } from "./milestones";
+import { moderation } from "./moderation";
 import { onboarding } from "./onboarding";
 import { paywall } from "./paywall";
 import { plan } from "./plan";
@@ -34,6 +35,7 @@ export const en = {
   lock,
   messages,
   milestones,
+  moderation,
   onboarding,
   paywall,
   plan,

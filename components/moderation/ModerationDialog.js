@@ -1,0 +1,32 @@
+import { useState } from "react";
+import { t } from "../../locales";
+import { Confirm, Sheet } from "../ui";
+import { ReasonForm } from "./ReasonForm";
+
+/** Confirms `action` ("reject", "remove" or "bar") on `item`. Renders nothing without an `item`. */
+export function ModerationDialog({ action, item, onClose, submit }) {
+  // By item id, so that a typed reason survives closing the dialog to reread the post.
+  const [customReasons, setCustomReasons] = useState({});
+  if (!item) return null;
+
+  return (
+    <Sheet onClose={onClose} title={t(`moderation.dialogTitles.${action}`)}>
+      {action === "bar" ? (
+        <Confirm
+          action={submit}
+          body={t("moderation.barBody")}
+          danger
+          label={t("moderation.actions.bar")}
+          onCancel={onClose}
+        />
+      ) : (
+        <ReasonForm
+          customReason={customReasons[item.id] ?? ""}
+          onCustomReasonChange={(text) => setCustomReasons({ ...customReasons, [item.id]: text })}
+          submit={submit}
+          submitLabel={t(`moderation.actions.${action}`)}
+        />
+      )}
+    </Sheet>
+  );
+}

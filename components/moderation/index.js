@@ -1,0 +1,3 @@
+export { ModerationDialog } from "./ModerationDialog";
+export { QueueCard } from "./QueueCard";
+export { QueueTabs } from "./QueueTabs";
