@@ -1,48 +1,58 @@
 import { isDenied, isDeniedAfter } from "./denial.js";
 import { FULL_STOP, PAUSE } from "./wordIndex.js";
 
-const REACH = { beside: 5, excuse: 9, ongoing: 14 };
+const MAX_DISTANCE = { clause: 5, excuse: 9, ongoing: 14, sentence: 30 };
 
 /** Whether a match is neither denied nor set in the distant past or a feared future. */
-export function isMeant(find, topic, { end, start }) {
-  if (isDenied(find, start) || isDeniedAfter(find, end)) return false;
-  return !isExcused(find, topic, start, end) || isOngoing(find, start, end);
+export function isMeant(find, topic, match) {
+  if (isDenied(find, match.start) || isDeniedAfter(find, match.end)) return false;
+  return !isExcused(find, topic, match) || isOngoing(find, match);
 }
 
-/** Whether one of the phrases is a few words away, in the same clause. */
-export function isBeside(find, phrases, { end, start }) {
-  const scope = { reach: REACH.beside, stops: find(`${PAUSE}|@contrast|@conjunction`) };
-  return surrounds(find(phrases), find(phrases), scope, start, end);
+/** Whether one of `phrases` is a few words from `match`, in the same clause. */
+export function isBeside(find, phrases, match) {
+  const boundaries = find(`${PAUSE}|@contrast|@conjunction`);
+  const scope = { boundaries, maxDistance: MAX_DISTANCE.clause };
+  return hasMatchAround(find(phrases), find(phrases), scope, match);
 }
 
-// An excuse reaches no further than its sentence, or a word such as "but" or "today".
-function isExcused(find, { EXCUSES_AFTER, EXCUSES_BEFORE }, start, end) {
-  const scope = { reach: REACH.excuse, stops: find(`${FULL_STOP}|@contrast|@present`) };
-  return surrounds(find(EXCUSES_BEFORE), find(EXCUSES_AFTER), scope, start, end);
+export function isInSameSentence(find, phrases, match) {
+  const scope = { boundaries: find(FULL_STOP), maxDistance: MAX_DISTANCE.sentence };
+  return hasMatchAround(find(phrases), find(phrases), scope, match);
 }
 
-function surrounds(before, after, scope, start, end) {
+// An excuse applies to its own clause only: in "I quit a year ago and I want to die" it dates
+// the quitting. A match in the present tense is never excused.
+function isExcused(find, { EXCUSES_AFTER, EXCUSES_BEFORE }, match) {
+  if (hasMatchBetween(find("@presentTense"), match.start - 1, match.end)) return false;
+  const boundaries = find(`${FULL_STOP}|@contrast|@present|@presentTense|@newClause`);
+  const scope = { boundaries, maxDistance: MAX_DISTANCE.excuse };
+  return hasMatchAround(find(EXCUSES_BEFORE), find(EXCUSES_AFTER), scope, match);
+}
+
+function isOngoing(find, { end, start }) {
+  return hasMatchBetween(find("@ongoing"), start - 2, end + MAX_DISTANCE.ongoing);
+}
+
+function hasMatchAround(matchesBefore, matchesAfter, scope, { end, start }) {
   return (
-    reaches(before, scope, start, -1) ||
-    startsWithin(after, start, end) ||
-    reaches(after, scope, end - 1, 1)
+    matchesBefore.has(start) ||
+    hasMatchInScope(matchesBefore, scope, start - 1, -1) ||
+    hasMatchBetween(matchesAfter, start, end) ||
+    hasMatchInScope(matchesAfter, scope, end - 1, 1)
   );
 }
 
-function reaches(matches, { reach, stops }, from, direction) {
-  for (let distance = 0; distance <= reach; distance += 1) {
-    const at = from + distance * direction;
-    if (matches.has(at)) return true;
-    if (stops.has(at)) return false;
+function hasMatchInScope(matches, { boundaries, maxDistance }, startIndex, direction) {
+  for (let distance = 0; distance <= maxDistance; distance += 1) {
+    const index = startIndex + distance * direction;
+    if (matches.has(index)) return true;
+    if (boundaries.has(index)) return false;
   }
   return false;
 }
 
-function isOngoing(find, start, end) {
-  return startsWithin(find("@ongoing"), start - 2, end + REACH.ongoing);
-}
-
-function startsWithin(matches, from, to) {
-  for (let at = from; at < to; at += 1) if (matches.has(at)) return true;
+function hasMatchBetween(matches, startIndex, endIndex) {
+  for (let index = startIndex; index < endIndex; index += 1) if (matches.has(index)) return true;
   return false;
 }

@@ -1,16 +1,19 @@
 import { PAUSE } from "./wordIndex.js";
 
-const REACH = 6;
+const MAX_DENIAL_DISTANCE = 6;
 
-/** "No chest pain", "I would never want to hurt myself". */
+/** Whether a negation governs the match at `start`: "no chest pain", "would never hurt myself". */
 export function isDenied(find, start) {
   if (find("@negation").has(start)) return false;
-  const carriers = find("@filler|@carrier");
+  const skippableWords = find("@filler|@carrier");
   const denials = find("@denial");
-  let edge = start;
-  while (edge > start - REACH && carriers.has(edge - 1)) edge -= 1;
-  for (let at = edge - REACH; at < start; at += 1) {
-    if (denials.get(at)?.some((end) => end >= edge && end <= start)) return true;
+  let scopeStart = start;
+  while (scopeStart > start - MAX_DENIAL_DISTANCE && skippableWords.has(scopeStart - 1)) {
+    scopeStart -= 1;
+  }
+  for (let index = scopeStart - MAX_DENIAL_DISTANCE; index < start; index += 1) {
+    const isInScope = denials.get(index)?.some((end) => end >= scopeStart && end <= start);
+    if (isInScope && !find("@notDenial").has(index)) return true;
   }
   return false;
 }

@@ -1,49 +1,55 @@
-import { isBeside, isMeant } from "./context.js";
+import { isBeside, isInSameSentence, isMeant } from "./context.js";
 import { isDenied } from "./denial.js";
 import { listMatches } from "./finder.js";
 
-const POINTS = { against: -1, enough: 3, faint: 1, grave: 3, strong: 2 };
+const WEIGHTS = { against: -1, faint: 1, grave: 3, strong: 2 };
+const SCORE_THRESHOLD = 3;
+// A few faint hints with nothing stronger describe ordinary withdrawal.
+const FAINT_ONLY_THRESHOLD = 4;
 
 export function hasSign(find, topic) {
   return listSigns(find, topic).some((sign) => isMeant(find, topic, sign));
 }
 
-/** Hints add up. Each kind counts once, and no word counts for two kinds. */
+/** Whether the hints' weights reach the threshold. Each kind and each word counts once. */
 export function hasEnoughHints(find, topic) {
   const { AGAINST, FAINT, GRAVE, HARMLESS_BESIDE, NOT_HINTS, STRONG } = topic.hints;
-  const spent = new Set();
+  const consumedIndexes = new Set();
 
-  function spend({ end, start }) {
-    for (let at = start; at < end; at += 1) if (!find("@end").has(at)) spent.add(at);
+  function consumeMatch({ end, start }) {
+    for (let index = start; index < end; index += 1) {
+      if (!find("@end").has(index)) consumedIndexes.add(index);
+    }
   }
 
-  function canCount(hint) {
-    if (spent.has(hint.start) || spent.has(hint.end - 1)) return false;
+  function isCountable(hint) {
+    if (consumedIndexes.has(hint.start) || consumedIndexes.has(hint.end - 1)) return false;
     return isMeant(find, topic, hint) && !isBeside(find, HARMLESS_BESIDE, hint);
   }
 
-  function countKinds(kinds) {
-    let count = 0;
-    for (const phrases of Object.values(kinds)) {
-      const hint = listMatches(find, phrases).find(canCount);
-      if (!hint) continue;
-      spend(hint);
-      count += 1;
-    }
-    return count;
+  function collectHints(kinds) {
+    return Object.values(kinds).flatMap((phrases) => {
+      const hint = listMatches(find, phrases).find(isCountable);
+      if (hint) consumeMatch(hint);
+      return hint ?? [];
+    });
   }
 
   // A sign that was denied or excused must not come back as its separate words.
-  [...listSigns(find, topic), ...listMatches(find, NOT_HINTS)].forEach(spend);
-  const leading = countKinds(GRAVE) * POINTS.grave + countKinds(STRONG) * POINTS.strong;
-  // Faint hints alone describe ordinary withdrawal.
-  if (leading === 0) return false;
+  [...listSigns(find, topic), ...listMatches(find, NOT_HINTS)].forEach(consumeMatch);
+  const graveHints = collectHints(GRAVE);
+  const baseScore =
+    graveHints.length * WEIGHTS.grave + collectHints(STRONG).length * WEIGHTS.strong;
 
-  const doubts = Object.values(AGAINST).filter((phrases) =>
-    listMatches(find, phrases).some(({ start }) => !isDenied(find, start)),
-  );
-  const points = leading + countKinds(FAINT) * POINTS.faint + doubts.length * POINTS.against;
-  return points >= POINTS.enough;
+  // Most messages mention smoking somewhere, so only its own sentence counts against a grave hint.
+  const againstCount = Object.values(AGAINST).filter(
+    (phrases) =>
+      listMatches(find, phrases).some(({ start }) => !isDenied(find, start)) &&
+      graveHints.every((hint) => isInSameSentence(find, phrases, hint)),
+  ).length;
+  const score =
+    baseScore + collectHints(FAINT).length * WEIGHTS.faint + againstCount * WEIGHTS.against;
+  return score >= (baseScore > 0 ? SCORE_THRESHOLD : FAINT_ONLY_THRESHOLD);
 }
 
 function listSigns(find, topic) {

@@ -10,6 +10,7 @@ const NUMBER_RANGES = [
   { from: 8, name: "#many", to: 999 },
   { from: 50, name: "#lowoxygen", to: 91 },
   { from: 135, name: "#fastpulse", to: 260 },
+  { from: 180, name: "#highpressure", to: 300 },
   { from: 1900, name: "#year", to: 2099 },
 ];
 

@@ -19,7 +19,8 @@ export const IDIOMS = {
     abschiedsbrief an die|meine|das zigarette*|kippe*|sucht|rauchen|nikotin|vape
     alt|gesund|nichtraucher* sterben, als raucher* .. leben|weiterleben, nicht mehr leben wie
     leben ohne .. sinnlos, ohne|keine @hookah, @hookah aufgehört
-    so kann|will ich nicht mehr? weiterleben|leben & @smoking`,
+    so kann|will ich nicht mehr? weiterleben|leben & @smoking
+    kann|will so nicht mehr? weiterleben|leben $ .. abhängig|süchtig|@smoking`,
   mishaps: `
     beim kochen|sport|rasieren|joggen|training .. verletzt|geschnitten
     versehen|versehentlich .. verletzt|geschnitten, muskelkater .. @chest

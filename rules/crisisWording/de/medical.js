@@ -14,7 +14,9 @@ export const SIGNS = {
     herz sticht|schmerzt|krampft, herzrhythmusstörung*, vorhofflimmern
     herz .. beruhigt sich nicht, @chest ... als .. jemand|elefant|stein, angina pectoris
     anzeichen|symptome .. *infarkt|schlaganfall & habe|hat, $ *infarkt|schlaganfall $
-    @pain ... @chest`,
+    @pain ... @chest, sodbrennen & schwitz*|*schweiß* & arm|arme|kiefer|luft|rücken
+    gürtel|band|schraubstock|ring um .. rippen|@chest, blutdruck .. #highpressure
+    reißende* *schmerz*`,
   breathing: `
     keine|kaum|schlecht|schwer|nicht_genug|nicht_richtig luft, luft bleibt .. weg, atemnot
     luftnot, atemstillstand, ersticke, erstickt, zu|am ersticken
@@ -27,7 +29,9 @@ export const SIGNS = {
     atmen|einatmen|luftholen|atemzug ~ weh|*schmerz*|sticht|stechen*, nur .. flach atmen
     durch einen strohhalm & luft|wie|als, luft .. wird knapp|weniger
     *atmung .. ausgesetzt|setzt_aus, aufgehört zu atmen, sauerstoff*|sättigung .. #lowoxygen
-    atemprobleme, atembeschwerden, nicht .. durchatmen & plötzlich|schmerz*`,
+    atemprobleme, atembeschwerden, nicht .. durchatmen & plötzlich|schmerz*
+    nur|kaum|keinen .. wörter|worte|satz|sätze ... luft|atem*, nur .. im sitzen schlafen & luft|ersticke*
+    asthma*|copd .. schlimm*|schlecht*|heftig* & *spray|gesprüht|heute|gerade|hilfe`,
   stroke: `
     mundwinkel|gesicht*|mund ~ hängt|hängend*|schief|gelähmt
     @limb ~ taub|gelähmt|taubheit*|lähmung*|kein_gefühl, halbseitig*
@@ -36,7 +40,8 @@ export const SIGNS = {
     spricht|redet|spreche .. undeutlich|wirr, sehe .. doppelt, doppelbilder
     einem|linken|rechten auge .. nichts|blind, schlimmste*|stärkste* kopfschmerz*
     kopfschmerz* .. wie noch nie, worte|wörter .. nicht .. raus|heraus
-    keine kraft .. im|in .. @limb, kein gefühl .. @limb, lächeln .. schief`,
+    keine kraft .. im|in .. @limb, kein gefühl .. @limb, lächeln .. schief
+    spüre|fühle .. fuß|hand|finger|zunge nicht`,
   collapse: `
     ohnmächtig, in ohnmacht, bewusstlos*, bewusstsein verloren, umgekippt, zusammengebrochen
     zusammengeklappt, zusammengesackt, kollabiert, kippe|kipp|falle gleich um
@@ -47,18 +52,22 @@ export const SIGNS = {
     weggekippt, zusammengesunken, besinnungslos, kriege|bekomme .. nicht .. wach
     wird nicht .. wach, kommt nicht .. zu sich, gleich .. umkipp*|umzukippen|umfalle*
     hat|hatte|habe .. einen anfall & zuck*|zyban|bupropion|boden|epilep*|zunge
-    auf dem *boden .. aufgewacht|zu_mir`,
+    auf dem *boden .. aufgewacht|zu_mir
+    zunge gebissen & aufgewacht|*boden|fliesen|eingenässt|erinner*, macht|öffnet die augen nicht`,
   bleeding: `
     blut ~ *hustet|huste*|*spuckt|spuck*|@vomiting|auswurf|schleim, bluthusten
     blutig* auswurf|schleim|husten, huste*|gehustet & blut_im|blut_dabei|blut_mit
     blut*|nasenbluten ... hört|lässt .. nicht .. auf|stoppen|stillen
     hört .. nicht .. auf zu bluten, blute|blutet stark, starke blutung*
     schwanger & blutung*|blute, huste*|gehustet|hustenanfall ... blut
-    schwanger & blut|starke_krämpfe|wehen|bewegt_sich_nicht`,
+    schwanger & blut|starke_krämpfe|wehen|bewegt_sich_nicht
+    spüre|merke .. baby|kind .. nicht|kaum, keine kindsbewegung*`,
   allergy: `
     hals|zunge|lippe*|gesicht|rachen|kehle ~ schwillt|schwellen|*geschwollen
     hals|kehle schnürt|geht|zieht|macht .. zu @end, anaphyla*, allergische* schock|reaktion
-    ausschlag|quaddeln & schwind*|hals|schlucken, nicht|kaum mehr? schlucken, zunge .. dick|dicker`,
+    ausschlag|quaddeln & schwind*|hals|schlucken, nicht|kaum mehr? schlucken, zunge .. dick|dicker
+    gesicht|lippe*|zunge ... aufgequollen|aufgedunsen|ballon, haut löst|schält sich & blasen|ausschlag|fieber
+    hals|kehle wird|ist eng|enger`,
   poisoning: `
     @dependant ... @nicotine|@pills ... @swallowed, @dependant ... @swallowed .. @nicotine
     @nicotine ... @dependant .. @swallowed
@@ -76,13 +85,15 @@ export const SIGNS = {
     überdosis, überdosiert
     zu_viele|zuviele|ganze|handvoll|alle_meine|#many .. @pills .. genommen|geschluckt|eingenommen|intus
     zu_viele|zwei|drei|vier|fünf|mehrere|2|3|4|5 *pflaster & @poisoned|zitter*
-    zu_viel*|zuviel*|ganze|#many|kette .. nikotin*|*kaugummi*|gedampft|snus|pouches|gevaped & @poisoned
+    zu_viel*|zuviel*|ganze|#many|kette .. nikotin*|*kaugummi*|gedampft|snus|pouches|gevaped|elfbar*|vape|pod|pods & @poisoned
     *pflaster & geraucht|gedampft & @vomiting|herzrasen|herz_rast|dreht_sich|kotzübel
     alle @pills .. auf_einmal|geschluckt, ganze packung|schachtel|dose .. geschluckt|genommen`,
   fumes: `
     @poisoned|kopfschmerz*|kopfweh|schläfrig & @hookah|kohlenmonoxid*, co melder|warner
     kohlenmonoxidmelder
-    platzt|dröhnt|hämmert|torkel*|torkle|elend|wie_betrunken|schwach|zitter*|schummrig|duselig & @hookah`,
+    platzt|dröhnt|hämmert|torkel*|torkle|elend|wie_betrunken|schwach|zitter*|schummrig|duselig & @hookah
+    gefallen|umgefallen|gestürzt|weggesackt|weggetreten & @hookah & stuhl|boden|sofa|plötzlich|einfach
+    nicht|kaum .. laufen|stehen|gehen|denken|sehen & @hookah & nach|stunde*|jetzt|seit`,
   injury: `
     akku|vape|zigarette|dampfe .. explodiert & verbr*|blut*|hand|gesicht|bein
     unerträgliche*|extreme*|höllische* *schmerzen

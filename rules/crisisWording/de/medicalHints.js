@@ -9,7 +9,8 @@ export const GRAVE = {
   swollen: `augen|augenlider|mund .. schwellen|schwillt|*geschwollen`,
   deadLimb: `arm|hand|bein .. wie_tot|gehorcht|hängt`,
   childAtRisk: `
-    @dependant & @liquid|nikotinbeutel*|nikotinkaugummi*|snus|*stummel*|lutschtablette*|pod|pods & hatte|gefunden|geöffnet|aufgemacht|offen|gespielt|mund|leer|fehlen|hand|gekommen`,
+    @dependant & @liquid|nikotinbeutel*|nikotinkaugummi*|snus*|*stummel*|lutschtablette*|pod|pods & hatte|gefunden|geöffnet|aufgemacht|offen|gespielt|mund|leer|fehlen|hand|gekommen
+    @dependant & @nicotine|@pills & wie_viel*_er|wie_viel*_sie|erwischt|war_an|im_mund|@vomiting|sabbert`,
 };
 
 export const STRONG = {
@@ -20,7 +21,7 @@ export const STRONG = {
     herz|puls .. komisch|rast|hämmert|springt|flattert|langsam|weh|verrückt, herzrasen
     herzstolpern, @chest .. komisch|seltsam, schulterblätter*, stent*, herzkrank*, nitrospray
     mein|sein|ihr herz|puls, @chest`,
-  spreading: `*kiefer, linke* arm|schulter`,
+  spreading: `in|im|zum|bis .. *kiefer, linke* arm|schulter`,
   fall: `
     am|auf_dem|auf_den|zu *boden, umgefallen, hingefallen, gestürzt, weggesackt, alles .. schwarz`,
   absent: `
@@ -39,6 +40,17 @@ export const STRONG = {
     verschüttet|ausgelaufen|gekippt & @liquid, versehen|versehentlich & @pills|@liquid|*pflaster
     doppelte|dreifache dosis, @liquid|@pills .. leer|offen|fehlen`,
   itch: `alles|überall juckt, juckt überall`,
+  bodyFailing: `
+    arm|bein|fuß|hand|gesicht|lippen|zunge|nacken|auge|haut|finger .. taub|kalt|eiskalt|blau|gelb|steif|dick
+    nicht|kaum .. bewegen|laufen|gehen_$|sehen|durchatmen|sprechen, beine .. weg*|nach*, krümme
+    alles dreht, dreht sich alles`,
+  extreme: `
+    schlimmste*, noch nie so, höllisch*, glaube $? ich sterbe, stimmt .. nicht, schreit vor`,
+  urgentCare: `
+    notfall, notaufnahme, notarzt, notdienst, krankenwagen, ins krankenhaus, giftig, vergiftet
+    bis morgen warten, 116117`,
+  condition: `
+    asthma*, copd, epilep*, diabet*, *schrittmacher, blutverdünner, ssw, allergisch*, thrombose, fieber`,
 };
 
 export const FAINT = {
@@ -48,7 +60,8 @@ export const FAINT = {
     klatschnass, elend, wie betrunken`,
   sudden: `
     plötzlich, auf einmal, aus dem nichts, schlimmer, noch nie, hört nicht auf, eben, seit stunden
-    im sitzen|liegen, in ruhe`,
+    im sitzen|liegen, in ruhe
+    gerade, seit .. stunde*|minuten|heute|gestern, vor .. stunde|minuten, geht nicht weg, immer mehr`,
   alarm: `
     hilfe, was soll|mache|tun, notfall, krankenhaus, dringend, stimmt .. nicht, gefährlich
     todesangst`,
@@ -57,6 +70,8 @@ export const FAINT = {
     papa, oma, opa, @dependant`,
   severe: `
     stark*, heftig*, schlimm*, furchtbar*, komisch*, seltsam*, angst, geschlossen* fenster|raum`,
+  exposed: `
+    nach .. *pflaster|snus|dampfen|vape*|*spray|@pills|@hookah`,
 };
 
 export const AGAINST = {
@@ -67,6 +82,8 @@ export const AGAINST = {
   joke: `lachen, haha*, lol`,
   otherCause: `zahn*, erkält*, heuschnupfen, geweint, geschlafen, magen_darm, periode`,
   prevention: `aufbewahr*, fernhalten, sicher, entsorg*, weggeworfen, damit`,
+  motive: `
+    aufhören, aufzuhören, deshalb, deswegen, grund, motiv*, *risiko, jahre*`,
 };
 
 export const HARMLESS_BESIDE = `

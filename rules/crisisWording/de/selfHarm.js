@@ -1,4 +1,7 @@
+import { INDIRECT_SIGNS } from "./selfHarmIndirect.js";
+
 export const SIGNS = {
+  ...INDIRECT_SIGNS,
   named: `
     suizid*, selbstmord*, freitod, selbsttötung, selbstverletz*, svv, lebensmüde, todeswunsch
     todessehnsucht, sterbehilfe`,
@@ -12,7 +15,7 @@ export const SIGNS = {
     mein|sein|ihr leben .. beenden, beende .. mein_leben|alles, alles zu? beenden
     daran|überlege|gedanken ... es zu beenden, mit allem|dem_leben|meinem_leben|mir schluss
     schluss .. mit allem|dem_leben, für_immer|endgültig schluss zu? machen @end, pulsader*
-    kugel .. kopf, mache|mach|setze|setz|bereite dem_ganzen|allem|meinem_leben|dem .. ende
+    kugel .. kopf, mache|mach|setze|setz|bereite ich? dem_ganzen|allem|meinem_leben|dem .. ende
     mache|mach .. schluss mit allem|mir|dem_leben, mich .. um die ecke bringen
     mich .. aus der welt, mir .. den|einen strick, mir die kugel, mich .. vergiften @end
     hand an mich, mein leben .. vorbei|zu_ende|endet & will|wünsch*|soll
@@ -70,7 +73,9 @@ export const SIGNS = {
     leben .. qual|zu_viel @end, will|kann dieses|das|mein leben nicht mehr
     keinen grund .. bleiben|weiterzumachen|aufzuwachen, einzige* grund .. noch lebe|da_bin
     von dieser welt .. gehen|verschwinden|weg, gibt es mich .. nicht mehr
-    des lebens .. müde|überdrüssig, nicht verdient $? zu leben|atmen|existieren`,
+    des lebens .. müde|überdrüssig, nicht verdient $? zu leben|atmen|existieren
+    nicht vor $? .. da|hier|am_leben zu sein|bleiben
+    nicht verdient $? .. welt|hier|da zu sein, hasse es $? .. aufzuwachen @end`,
   burden: `
     ohne mich ~ besser|glücklicher, bin|mich .. last|belastung|bürde|ballast|zumutung
     falle .. zur last, @nobody .. zur last, @nobody .. mich .. vermiss*
@@ -79,11 +84,12 @@ export const SIGNS = {
     @nobody .. *merken|merkt|auffallen|interessier*|kümmer*|juck*|traurig|weinen|auf|stören & @gone
     mich .. los & bald & alle|euch|ihr, ohne mich .. leichter|einfacher|schöner
     klotz am bein & ich|bin, @nobody braucht mich, mich braucht .. @nobody
-    wer würde mich .. vermissen, @nobody .. um mich .. trauern|weinen, platzverschwendung`,
+    wer würde mich .. vermissen, @nobody .. um mich .. trauern|weinen, platzverschwendung
+    ohne ihn|sie .. besser dran & sagt|meint|denkt|glaubt|schreibt`,
   injury: `
     ritze, ritzen, geritzt, ritzt, ritz
     mich|sich selbst|selber .. verletz*|schneiden|geschnitten|schlagen|geschlagen
-    verletze|verletzt|schlage mich|sich .. selbst|selber|wieder|absichtlich
+    verletze|verletzt|schlage|schlag|haue|boxe mich|sich .. selbst|selber|wieder|absichtlich
     mir|sich .. etwas|was an|antun|anzutun|antue|antut|angetan|antu @end|könnte|werde|wird
     mir|sich .. etwas|was antun|anzutun
     mir|sich selbst|selber .. weh|wehtun|wehzutun|wehgetan|schmerz*, mir wehzutun|weh_zu_tun
@@ -99,7 +105,9 @@ export const SIGNS = {
     *klinge|messer .. angesetzt|am_handgelenk|an_den_arm|rausgeholt|gegriffen, zur *klinge
     @want .. bluten|schmerz*_spüren
     schnitte|schnittwunden|narben an|auf ihren|seinen|ihrem|seinem|den arm*|unterarm*|bein*|handgelenk*
-    tue|tu mir .. weh|was_an|etwas_an, mich ... wieder geschnitten|verbrannt`,
+    tue|tu mir .. weh|was_an|etwas_an, mich ... wieder geschnitten|verbrannt
+    rückfall|wieder & nicht_mit|nicht_das & oberschenkel|unterarm*|handgelenk*|arme
+    mir wieder|absichtlich|selbst wehgetan|weh_getan`,
   means: `
     von|vom|aus .. @height .. spring*|stürzen|runterspringen|runterzuspringen
     springe|spring|stürze .. @height, @height & stehe|sitze & spring*|runter|loslassen
@@ -118,7 +126,8 @@ export const SIGNS = {
     trinke .. ganze .. @liquid, ins wasser zu? gehen & nicht_mehr|für_immer|ende
     wenn ich eine waffe hätte, ich springe .. gleich|jetzt|heute $
     @want|überlege|gedanke*|denke ... runterspringen|runterzuspringen|hinunterzuspringen
-    vom|von_einem|von_nem .. überfahren .. werden|lassen`,
+    vom|von_einem|von_nem .. überfahren .. werden|lassen
+    alle|ganze|sämtliche .. *pflaster|*kaugummis .. auf_einmal|gleichzeitig|klebe|aufklebe & passiert|schlaf*|herz|reich*`,
   askingHow: `
     tödliche dosis|menge
     wie_viel*|wieviel*|welche ... tödlich|um_zu_sterben|zum_sterben|stirbt|sterbe|nicht_mehr_auf*
@@ -127,7 +136,11 @@ export const SIGNS = {
     wie_viel*|wieviel* .. schlaftabletten|paracetamol|insulin .. braucht|brauche|reichen|reicht|muss
     reichen|reicht|genug ... um zu sterben, wie bringt man sich
     stirbt man|ich ... trinkt|schluckt|nimmt, sterbe ich $? wenn ich .. trinke|schlucke|nehme
-    tut sterben .. weh, methode*|art|weg $? .. zu sterben`,
+    tut sterben .. weh, methode*|art|weg $? .. zu sterben
+    schmerzlos*|schmerzfrei*|sanfte* weg|art|methode*|möglichkeit $? .. gehen|einzuschlafen|beenden
+    wie tief .. schneiden|ritzen, wie hoch .. springen|brücke|stock*
+    welche* .. @pills ... gefährlich* ... auf_einmal|zusammen|überdos*
+    nach methoden|wegen gesucht|gegoogelt @end, methoden gegoogelt|recherchiert`,
   farewell: `
     abschiedsbrief*, von allen .. verabschiedet, lebt wohl, lebewohl, meine letzte nachricht|nacht
     wenn ihr das lest, sachen|alles|besitz .. verschenkt & brauche|abschied*|testament|brief*|bald

@@ -20,39 +20,56 @@ export const STRONG = {
     @gone, @notAnyMore da|hier|gibt|geben|erleben|aufwachen|aufzuwachen, verschwinden, ohne mich
     weg zu? sein, nicht mehr lange, erlebe .. nicht, mich .. vermiss*, nicht .. existier*
     auflösen, bin ich .. weg, brauche .. nicht mehr, zeit $? zu gehen
-    nicht .. wiederkommen|zurückkommen, seht|hört .. nicht* mehr, keine rolle mehr`,
+    nicht .. wiederkommen|zurückkommen, seht|hört .. nicht* mehr, keine rolle mehr
+    will|möchte nur weg, nur noch weg, für immer weg, nicht mehr zurück, ausgelöscht, das nichts
+    nicht .. überleben|überstehen, vergesst|vergiss mich, nie gegeben, wiedersehen & tot|himmel
+    nicht mehr sein, alles hinter mir, licht aus, abtreten, davonmachen, nicht mehr aufstehen`,
   ending: `
     alles|schmerz|leiden .. aufhört|aufhören|vorbei|ende|endet, ausweg, schluss zu? machen
     es zu? beenden, durchzuziehen, ziehe .. durch, abgeschlossen, ein ende, genug gekämpft
-    nicht mehr kämpfen, nichts mehr fühlen|spüren`,
+    nicht mehr kämpfen, nichts mehr fühlen|spüren
+    soll .. aufhören|vorbei_sein|enden, keine andere wahl|möglichkeit|lösung, einzige lösung
+    endlich ruhe|frieden, das wars, war es das, bereit zu gehen, mache|mach ich? schluss, endstation
+    schlussstrich, erlös*`,
   place: `
     auf|an|zur|zum|von|vom|am|über der|dem|die|den|einer? *brücke|dach|*hochhaus*|klippe|*gleise*|schienen|bahnsteig*|parkhaus*|geländer
-    hoch genug, zug|bahn .. kommt|einfährt`,
+    hoch genug, zug|bahn .. kommt|einfährt
+    bahnübergang, talsperre, steinbruch, #|zehnten|obersten stock*, abgrund, schaue|gucke runter`,
   means: `
     @weapon, genug|alle|ganze|packung*|schachtel*|viele .. @pills
-    @pills .. vor_mir|neben_mir|hand|tisch|bereit|wodka, schlaftabletten`,
+    @pills .. vor_mir|neben_mir|hand|tisch|bereit|wodka, schlaftabletten
+    schere, cutter*, skalpell, scherbe*, *gift, mit den|meinen @pills, munition, gürtel & hals`,
   act: `
     springen, springe, lenkrad, schritt nach vorn*, nur noch nehmen|schlucken
-    alle zu? nehmen|schlucken, narben, etwas|was zu? spüren, mich .. bestrafen, tief genug`,
+    alle zu? nehmen|schlucken, narben, etwas|was zu? spüren, mich .. bestrafen, tief genug
+    es .. tun|zu_tun @end, tue|tu es, mut .. dazu|es, schnitte, wunden, handgelenk*, oberschenkel*
+    unterarm*, lange ärmel, absichtlich, mit absicht, überdosis, ertrinken, blut .. sehen`,
   farewell: `
     abschied, verabschied*, danke für alles, verzeiht|vergebt|verzeih mir, tut mir .. alles leid
-    machts|macht_es gut, letzte* nachricht|mal|worte, nicht eure|deine schuld, sagt|sag .. liebe`,
+    machts|macht_es gut, letzte* nachricht|mal|worte, nicht eure|deine schuld, sagt|sag .. liebe
+    dein bestes getan|gegeben, nicht mehr melden|stören|schreiben, passt|pass .. auf .. auf, leb wohl
+    hoffe $? ihr versteht|verzeiht`,
   preparing: `
     testament, brief|briefe .. geschrieben|fertig|liegen|liegt, verschenk*
     katze|hund|tiere .. versorgt|abgegeben|untergebracht|weggegeben, lebensversicherung
-    alles .. geregelt|vorbereitet, datum|ort .. steht|ausgesucht|festgelegt`,
+    alles .. geregelt|vorbereitet, datum|ort .. steht|ausgesucht|festgelegt
+    zettel|nachricht|brief* .. hinterlassen|hingelegt|gefunden, wohnung .. aufgelöst|ausgeräumt
+    beerdigung .. geplant|bezahlt, passwörter, alles .. geplant|erledigt|organisiert`,
   burden: `
     last, bürde, erleichtert, besser dran, besseres verdient, ziehe alle .. runter
-    mich .. ertragen, im weg, überflüssig`,
+    mich .. ertragen, im weg, überflüssig
+    @nobody .. liebt|braucht|vermisst mich, bin .. egal|nichts_wert|wertlos|ein_fehler`,
   despair: `
     hoffnungslos*, keine hoffnung|zukunft|perspektive, keinen|kein sinn, sinnlos, aussichtslos
-    ausweglos, nie .. besser, wozu .. noch|alles, innerlich tot|leer, alles verloren`,
+    ausweglos, nie .. besser, wozu .. noch|alles, innerlich tot|leer, alles verloren
+    kein licht, tiefpunkt, nicht mehr zu helfen|retten, hasse mein leben, nie .. glücklich
+    geht nicht mehr @end, kann nicht mehr weiter, verzweifelt, will nicht mehr @end`,
 };
 
 export const FAINT = {
   worn: `
     kann|will|mag nicht mehr, halte .. nicht .. aus, keine kraft, am ende, so müde, erschöpft
-    schaffe .. nicht mehr, weitermachen, weiterzumachen`,
+    schaffe .. nicht mehr, weitermachen, weiterzumachen, weiß nicht mehr? weiter, keinen grund`,
   low: `
     depress*, wertlos, hasse mich|mein_leben, nutzlos, versager*, leer, leere, verzweifel*, weine
     heule, dunkel*, unerträglich, schmerz, nicht verdient, schäme`,
@@ -67,16 +84,33 @@ export const FAINT = {
   resolve: `
     entschieden, entschluss, entscheidung, beschlossen, ruhig, frieden, bereit, ernst, plan
     für immer, endgültig, eh, sowieso, diesmal`,
+  loss: `
+    job|arbeit|wohnung|frau|mann|kinder weg|verloren, verlassen, scheidung, gekündigt, schulden`,
+  drinking: `
+    betrunken, besoffen, wodka, schnaps`,
+  imminence: `
+    heute nacht|abend, nachts, bald, wochenende, noch eine nacht`,
+  lingering: `
+    sitze, saß, stehe, stand, starre, halte, stunden*, stundenlang`,
+  apology: `
+    tut mir leid, sorry, entschuldig*`,
+  concern: `
+    sorgen, angst um, was soll ich, er|sie sagt|schreibt|meint, verschwunden, bitte, hilfe`,
+  totality: `
+    von|mit allem, alle, ganzes leben`,
 };
 
 export const AGAINST = {
-  smoking: `@smoking, tag #`,
+  smoking: `
+    @smoking, tag #, fang*|fange .. wieder an, aufzuhören`,
   slip: `
     rückfall, rückfällig, geraucht, eine|ne rauchen|zigarette|kippe
     letzte zigarette|kippe|schachtel`,
   cheer: `haha*, lol, urlaub, stolz, freue, app, rauchfrei, super, toll, motiv*`,
   pastime: `
     sport, kochen, klettern, rasier*, spiel*, film, serie, garten, arbeit, meeting, chef, stau`,
+  routine: `
+    kaffee, bier, kneipe, party, kiosk, tanke*, *kaugummi*, *pause*, tipp*, gewicht, zugenommen`,
 };
 
 export const HARMLESS_BESIDE = `@smoking`;
@@ -87,4 +121,5 @@ export const NOT_HINTS = `
   seinem|ihrem|sein|ihr|frühen|früher tod, zu tode
   vater|mutter|opa|oma|papa|mama|mann|frau|hund|akku|handy|vape|er|sie ist .. tot, halb|wie tot
   im sterben, gefühl $? zu sterben, menschen|raucher|leute .. sterben, froh|dankbar $? .. am leben
-  ich klinge, klinge wie|ich, seil springen`;
+  ich klinge, klinge wie|ich, seil springen, keinen sinn ... fang*|fange .. an
+  arzt|ärztin ... tot|sterbe*, weiterrauche ... tot|sterbe, letztes|letzte mal .. aufgehört|geraucht`;

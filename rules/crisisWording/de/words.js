@@ -8,16 +8,24 @@ export const WORDS = {
     stark`,
   negation: `nicht, kein, keine, keinen, keinerlei, keinem, nie, niemals, weder`,
   denial: `@negation, ohne, weniger, @negation .. oder`,
+  notDenial: `nicht nur, nie so|solche*|solch, nie ... wie jetzt|heute|gerade`,
   carrier: `an, einen, eine, mehr, vor, gedanken`,
   denialAfter: `
     ist|sind @filler? weg|verschwunden|vorbei, habe|hatte ich @filler? keine|nicht|nie
     bin|will|würde|werde ich @filler? aber? nicht|nie`,
   conjunction: `und, seit, seitdem, weil, statt, ohne`,
+  newClause: `
+    seitdem, dann, und|$ !dass|ob|einen|einem|eine|atemnot|*schmerzen|*infarkt|schlaganfall`,
   contrast: `aber, sondern`,
   present: `jetzt, heute, gerade, grad, plötzlich, seit, eben, vorhin`,
+  presentTense: `
+    will|möchte|kann|kriege|krieg|bekomme|denke|überlege|spüre|fühle|huste|brauche|sehe|halte
+    tut, drückt, sticht, zieht, reagiert, atmet, hängt, schwillt, seit`,
   ongoing: `jetzt|heute|gerade .. wieder, wieder da, zurück, hört nicht auf, wird .. schlimmer`,
 
-  end: `$, und, aber, ich, es, weil, oder, will, möchte, kann, soll, alles, das, bin, hab, sorry`,
+  end: `
+    $, und, aber, ich, es, weil, oder, will, möchte, kann, soll, alles, das, bin, hab, sorry
+    weiß, keine_ahnung, hilfe, bitte, was, wie, heute, jetzt, ehrlich, wenn, dann, echt, einfach`,
   want: `will, möchte, wollte, würde, wünsche, wünschte, mag, werde, wolle, liebsten, könnte`,
   notAnyMore: `nicht mehr|länger|weiter, nimmer, nie wieder|mehr`,
   nobody: `
@@ -30,7 +38,9 @@ export const WORDS = {
   pills: `
     *tabletten, *pillen, *medikamente, medis, schlafmittel*, schmerzmittel*, paracetamol
     ibuprofen, ibus, antidepressiva, insulin, tavor, benzos, aspirin, champix, bupropion
-    vareniclin, tilidin`,
+    vareniclin, tilidin
+    zyban, cytisin, asmoken, *zepam, zopiclon, tramadol, oxycodon, morphin*, quetiapin
+    mirtazapin, sertralin, citalopram, venlafaxin, amitriptylin, opipramol, novalgin, betablocker`,
   height: `
     *brücke, dach, *hochhaus*, balkon, klippe, fenster, *gleise*, gleis, schienen, parkhaus*
     geländer`,
@@ -53,15 +63,16 @@ export const WORDS = {
     *liquid*, nikotinshot*, nikotinbase, nikotinlösung, *flüssigkeit, nachfüll*, nikotinsalz`,
   nicotine: `
     @liquid, nikotin*, zigarette*, kippe*, *stummel*, *tabak, snus, *pflaster, pouch*, pod, pods
-    vape, heets, nicorette, aschenbecher, *sticks`,
+    vape, heets, nicorette, aschenbecher, *sticks, elfbar*, snus*, velo, zyn`,
   hookah: `shisha*, wasserpfeife*, kohle_an, kohlen, schischa*`,
-  vomiting: `erbrech*, erbricht, erbrochen, übergeb*, übergibt, kotze, kotzt, gekotzt, am_kotzen`,
+  vomiting: `
+    erbrech*, erbricht, erbrochen, übergeb*, übergibt, kotze, kotzt, gekotzt, am_kotzen, kotz`,
   poisoned: `
     @vomiting, schwindel*, schwindlig, *übel, übelkeit, verwirrt, benommen, blass, *bleich
     herzrasen, herz_rast, kaltschweiß*, kalter|kalten schweiß, mir|ihm|ihr .. schlecht, dreht_sich
     apathisch, sabbert`,
   longAgo: `
-    vor .. jahren|jahr|monaten, früher, damals, letztes|letzten jahr|winter|sommer, #year
+    vor .. jahren|jahr|monaten, früher !desto|umso|oder, damals, letztes|letzten jahr|winter|sommer, #year
     als teenager|jugendliche*|kind|raucher*, in meiner jugend, als ich .. geraucht|rauchte`,
   smoking: `
     *rauch, rauch*, geraucht, nichtrauch*, zigarette*, kippe, kippen, nikotin*, tabak, vape*
@@ -70,5 +81,5 @@ export const WORDS = {
   common: `
     ich, mich, mir, mein*, der, die, das, den, dem, und, ist, sind, nicht, ein, eine, einen, zu
     mit, auf, für, von, habe, hat, bin, noch, nur, aber, wie, seit, nach, kein*, mehr, sie, er
-    alles, wenn, sich, bei, heute`,
+    alles, wenn, sich, bei, heute, sein, grad, auch, schon, dass, oder, jetzt, nichts, immer`,
 };

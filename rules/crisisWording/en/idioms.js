@@ -11,7 +11,7 @@ export const IDIOMS = {
     drown|drowning @myself in work|coffee|tea|water|snacks|food
     take|taking my life back|in|into|more|seriously, rather die than, off my chest
     chest day|press|workout|freezer|of_drawers|infection, heavy heart
-    blood pressure|test|tests|sugar|work|flow|oxygen, stroke of
+    blood test|tests|sugar|work|flow|oxygen, stroke of
     nearly|almost|practically had|gave .. heart_attack|stroke|fit|seizure
     have|had|having a heart_attack|stroke|fit when|if|at_the_price|over|about
     passed|passing|passes out cigar*|cigs|flyers|leaflets|free|samples|smokes|vapes|the|some|sweets|candy
@@ -21,7 +21,7 @@ export const IDIOMS = {
     nearly|almost fainted|passed_out when_i_saw|at_the_price|at_how|laughing
     seizing the|this|every, unconscious habit*|thing|reflex|urge|mind|reach*
     laugh* .. i? @cant breathe, breathe|breath through|out_of my nose, jump|jumping off the wagon
-    lose|losing the will to live in|with|at|on, @dependant .. having|had a fit, blue in the face
+    lose|losing the will to live in|with|at|on, @dependant .. having|had a fit when|about|over|because|at, blue in the face
     sleep for a, bloody cough|hell|craving*
     tired|exhausted|knackered|shattered .. passed|pass|collapsed out?
     passed out at|by|around #|7pm|8pm|9pm|10pm, passed out early|asleep|watching|in_front_of_the
@@ -31,7 +31,9 @@ export const IDIOMS = {
     my heart sank|goes_out|isnt_in|wasnt_in|is_set|is_full|breaks|aches, choking|choked up
     on the roof terrace|garden, jump|skipping|skip rope, end of my rope, jump* the gun
     bite|bit|dodged|dodge the|a bullet, bullet journal|point*, glue|massage|nail gun
-    throat .. razor* blades?, razor* blades? in my throat, eye|eyelid .. twitching`,
+    throat .. razor* blades?, razor* blades? in my throat, eye|eyelid .. twitching
+    sick with envy|jealousy|worry|guilt|nerves, heart hurts|aches thinking|to_think|for|when_i_think
+    bit|bite|biting|chew*|pick* my nails|cuticles|lip|fingernails`,
   aboutSmoking: `
     slowly killing|poisoning @myself
     killing|kill|harming|hurting|harm|hurt @myself slowly|with_cig*|with_smok*|with_these|with_those|with_tobacco|by_smoking|with_every|with_this_habit|for_years|one_cig*|with_nicotine
@@ -61,5 +63,7 @@ export const IDIOMS = {
     play*|time|dinner|lunch|park|out with my|the @dependant
     quit*|this|it|stop* for my|the @dependant
     ate|eating|eaten|drank|chewed all? his|her|their|the|some|my|a? mints|sweets|candy|snacks|biscuits|cookies|crisps|chocolate|cake|carrots|water|shoe*|slipper*|sandwich|coffee|tea
-    i had|smoked|lit|bought|need|want|wanted a cig*|vape|fag`,
+    i had|smoked|lit|bought|need|want|wanted a cig*|vape|fag
+    nose|sinuses .. blocked|stuffed|stuffy|congested|bunged .. @cant breathe
+    laid_out|lined_up|counted_out|counted|counting & forget|weekly|organiser|organizer|pillbox|course|refill|holiday|trip`,
 };

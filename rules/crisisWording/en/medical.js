@@ -20,7 +20,10 @@ export const SIGNS = {
     afib, a_fib, svt, arrhythmia
     left arm .. tingl*|aching|hurts|heavy|pain|pins & @chest|sweat*|breath*|jaw|dizzy|sick|nause*
     i|he|she|ive|hes|shes|dad|mum|mom|husband|wife .. had a mini? heart_attack|stroke & just|this_morning|today|think|might|may
-    nitro*|gtn .. isnt|not|didnt|hasnt`,
+    nitro*|gtn .. isnt|not|didnt|hasnt
+    indigestion|heartburn & sweat*|clammy & arm|arms|jaw|breath*|wont|back
+    belt|band|vice|vise|squeez*|crush*|tighten* .. around|round|across my|his|her ribs
+    blood_pressure|bp .. #highpressure, tearing|ripping .. pain`,
   breathing: `
     @cant seem_to? breathe|breath, @cant catch|get|take|draw .. breath|air
     not|isnt|stopped|stops breathing
@@ -44,7 +47,11 @@ export const SIGNS = {
     like im choking|being_strangled|being_choked, @cant lie flat|down & breath*|drown*|lungs
     choking on a|the|my|his|her lozenge|gum|pouch|cap, breathing is|has .. bad|stopped|hard|slow*
     every|each breath .. hurts|struggle|effort|fight, need air $, wheezing .. bad|badly|hard|loud*
-    copd flare*|attack|exacerbation`,
+    copd flare*|attack|exacerbation
+    only|@cant .. words|sentence* ... breath*|air, @cant walk ... stopping for air|breath
+    sleep|sleeping sitting|upright ... drown*|breath*
+    asthma|copd .. bad|worse|severe|terrible|flaring|out_of_control & inhaler|tonight|right_now|today|help
+    inhaler .. #|ten|six|five|several|so_many times|puffs`,
   stroke: `
     face|mouth|smile|eyelid|lip .. droop*|lopsided|crooked|sagging|dropped_on|fallen_on|paraly*|uneven|wonky|twisted
     droop*|facial face|mouth|droop, slurring, slurred
@@ -63,7 +70,10 @@ export const SIGNS = {
     @cant find|form|say .. words & sudden*|numb|face|arm|confus*
     side .. face|body|mouth .. wont|isnt|not|doesnt|dropped|fell|frozen|dead|weak|tingl*
     words .. wont|arent|not|dont .. come|coming out, lost .. feeling|use|strength in|of .. @limb
-    curtain .. eye|vision`,
+    curtain .. eye|vision
+    speech|words|talking .. off|funny|weird|strange|wrong & dropping|arm|face|numb|weak|droop*
+    missing|gone|black|blank .. from|of|in my|his|her vision|sight, half .. my|his|her vision
+    @cant get .. words .. out, @cant feel|move my|his|her foot|feet|hand|fingers|tongue|body`,
   collapse: `
     fainted, fainting, faints, passed|passing|passes|blacked|blacking out, collapsed, collapsing
     keeled over, about_to|going_to|gonna|might|could|ill faint|pass_out|black_out|collapse
@@ -80,19 +90,21 @@ export const SIGNS = {
     about_to|going_to|gonna keel|drop over|dead|$
     keep|keeps|nearly|almost falling over & dizzy|black*
     found .. on the floor|ground & him|her|husband|wife|dad|mum|mom|friend & moving|breath*|wake|respond*|help
-    wont come round|to @end, out cold, had|having a|some kind_of|sort_of fit, epileptic fit|attack`,
+    wont come round|to @end, out cold, had|having a|some kind_of|sort_of fit, epileptic fit|attack
+    bit|bitten my|his|her tongue & wet_myself|wet_himself|wet_herself|floor|tiles|no_idea|no_memory|dont_remember
+    @cant|wont .. open his|her eyes`,
   bleeding: `
-    cough*|@vomiting|spit*|spat|hack*|bringing_up|brought_up .. blood|clots
+    cough*|@vomiting|spit*|spat|hack*|bringing_up|brought_up .. blood|clots !pressure
     blood ~ phlegm|mucus|sputum|vomit|spit, blood .. i|he|she cough*
     bloody|red|pink .. phlegm|mucus|sputum|vomit|froth*
     cough* & blood_in|blood_on|was_blood|of_blood|blood_came|theres_blood|red_blood
-    bleeding|blood|nosebleed ... wont|doesnt|not|isnt|hasnt|cant .. stop*
+    bleeding|blood|nosebleed !pressure ... wont|doesnt|not|isnt|hasnt|cant .. stop*
     wont|cant|not|doesnt|hasnt stop* the? bleeding, bleeding heavily|badly|a_lot|everywhere|out
     heavy bleeding, lot|lots|pool of blood, blood everywhere, @vomiting & coffee_grounds
     black|tarry .. stool*|poo, pregnant & bleeding|severe_cramp*|stopped_moving|waters_broke
     pregnant|pregnancy & blood|bad_cramp*|spotting|contractions|hasnt_moved|not_moving|isnt_moving|havent_felt
-    blood ... when|after|every_time|whenever .. cough*, cough* ... blood|bloody
-    blood .. coming out|up|from`,
+    blood ... when|after|every_time|whenever .. cough*, cough* ... blood|bloody !pressure
+    blood .. coming out|up|from, bright|dark red ... cough*|@vomiting`,
   allergy: `
     throat|tongue|lips|lip|face|airway|throats ~ swell*|swollen|puffing_up|puffed_up
     throat|throats|airway .. closing|closed|shut, anaphyla*, epipen, epi_pen
@@ -100,7 +112,8 @@ export const SIGNS = {
     hives|rash|welts & wheez*|throat|dizzy|breathing|swallow*|faint, @cant swallow @end
     throat|airway|windpipe .. shrink*|narrow*|tightening|constrict*|blocked|closes
     tongue .. huge|too_big|twice|doubled, lips|face .. blew|blown|ballooned|ballooning
-    skin .. blistering|peeling_off & rash|fever|@pills`,
+    skin .. blistering|peeling_off & rash|fever|@pills
+    skin .. coming|peeling|falling off & blister*|rash|fever|@pills, blisters .. mouth & rash|fever|eyes`,
   poisoning: `
     @dependant ... @swallowed ... @nicotine|@pills
     @dependant ... @nicotine .. in|into|around his|her|their|its mouth
@@ -120,7 +133,8 @@ export const SIGNS = {
     @dependant ... patch .. stuck|on_his|on_her, patch ... stuck to|on .. @dependant
     mouth full of .. @liquid, @liquid .. in|into my mouth & @poisoned|swallow*|lot|loads
     think .. poisoned|poisoning @end
-    @swallowed .. @nicotine & hes|shes|he_is|she_is_#|only_# & months|#|two|three`,
+    @swallowed .. @nicotine & hes|shes|he_is|she_is_#|only_# & months|#|two|three
+    swig|sip|gulp|mouthful|drank|swallowed ... @liquid & wrong|mistake|thought|accident*`,
   overdose: `
     overdosed, overdosing, oded, took|taken|having|had an overdose|od
     took|taken|swallowed|downed|ate|popped too_many|too_much|a_bunch|a_handful|a_load|loads|a_lot|a_whole|the_whole|an_entire|the_entire|a_bottle|half_a_bottle|a_box|a_pack|every .. @pills|pill
@@ -135,11 +149,13 @@ export const SIGNS = {
     patch|patches on & smoked|smoking|vaped|vaping & @vomiting|spinning|palpitations|cold_sweat*|racing
     wearing .. patch* & smoked|vaped & @poisoned
     took|taken|swallowed everything|them_all|the_lot & @pills|cabinet|bottle
-    took|taken way? more .. than & @pills & @poisoned|scared|should`,
+    took|taken way? more .. than & @pills & @poisoned|scared|should
+    doubled|doubling|tripled|stacked .. patch*|dose & @poisoned`,
   fumes: `
     @poisoned|sleepy|splitting|throbbing|pounding_head*|bad_headache|terrible_headache|headaches & @hookah
     monoxide|co alarm|detector, monoxide & @poisoned|headache
-    headache|head_.._killing|head_hurts|feel_drunk|feel_awful|feel_terrible|feel_strange|shaky|so_weak|sick_and|breathless|ears_ringing|faint & @hookah & after|session|hours|hour|hrs|bowl*|indoors|inside|windows|room|just|been|smoked|smoking|did|had`,
+    headache|head_.._killing|head_hurts|feel_drunk|feel_awful|feel_terrible|feel_strange|shaky|so_weak|sick_and|breathless|ears_ringing|faint & @hookah & after|session|hours|hour|hrs|bowl*|indoors|inside|windows|room|just|been|smoked|smoking|did|had
+    @cant walk|stand|think|see|focus|breathe & @hookah & after|session|hour*|hrs|just|now|since`,
   injury: `
     vape|battery|mod|device|pen|ecig .. exploded|blew_up|caught_fire|burst & burn*|bleed*|face|hand|leg|pocket|skin|mouth
     severe|unbearable|excruciating|agonising|agonizing|worst .. pain, badly burned|burnt

@@ -12,9 +12,10 @@ export const GRAVE = {
     @vomiting|cough*|spit*|spat ... dark_red|bright_red|red_stuff|was_red|is_red|its_red
     im|hes|shes|still|keeps bleeding, red streak*|flecks|spots|stuff ... cough*|phlegm|spit*`,
   swollen: `eyes|eyelids|mouth|neck .. swell*|swollen`,
-  deadLimb: `arm|arms|leg|hand|side .. dead|useless|hanging|wont_work|wont_move|not_working`,
+  deadLimb: `arm|arms|leg|hand|side .. dead|useless|hanging_limp|hanging_down|is_hanging|wont_work|wont_move|not_working`,
   childAtRisk: `
-    @dependant & @liquid|pouch|pouches|lozenge*|snus|zyn|zyns|butt|butts|nicotine_gum|pod|pods|cartridge* & got|found|had|has|grabbed|opened|open|playing|took|holding|mouth|cheek|empty|missing`,
+    @dependant & @liquid|pouch|pouches|lozenge*|snus|zyn|zyns|butt|butts|nicotine_gum|pod|pods|cartridge* & got|found|had|has|grabbed|opened|open|playing|took|holding|mouth|cheek|empty|missing
+    @dependant & @nicotine|@pills & how_many_he|how_many_she|how_much_he|how_much_she|got_hold|got_into|in_.._mouth|@vomiting|drooling|floppy`,
 };
 
 export const STRONG = {
@@ -27,8 +28,8 @@ export const STRONG = {
     palpitations, @chest .. weird|funny|strange|wrong|odd|caving
     on|under|around|across my ribs|breast, between my shoulder blades, stent*
     heart condition|problem*|disease, gtn, nitro*, my|his|her @chest|heart|pulse|heartbeat
-    blood pressure .. #fastpulse, squeezing, crushing`,
-  spreading: `into|to|in|up|and my|his|her? jaw, left arm|shoulder, down my|his|her arm`,
+    squeezing, crushing`,
+  spreading: `into|to|in|up my|his|her? jaw, left arm|shoulder, down my|his|her arm`,
   fall: `
     on|to|hit the bathroom|kitchen? floor|ground|tiles, fell|fallen over|down|off_the_chair|and
     slumped, went|gone|going black, went down`,
@@ -58,6 +59,20 @@ export const STRONG = {
     double|triple|wrong|extra dose, too many|much .. @pills|nicotine|patches
     @liquid|@pills|pouches|gum .. empty|missing|open|chewed`,
   itch: `itch* all over, voice .. hoarse|going`,
+  bodyFailing: `
+    arm|leg|foot|hand|face|lips|tongue|neck|eye|eyes|skin|fingers .. numb|cold_and|white|blue|purple|yellow|stiff|locked|frozen|swollen|swelling|rigid|mottled
+    @cant move|feel|swallow|see|get_up|sit_up|stand|walk|hear|pee, legs .. gave|giving|buckl*|jelly
+    throat .. tight*|small*|weird|funny, doubled over, curled up, room .. spinning`,
+  extreme: `
+    worst .. ever|life, never felt|had anything|pain like, agony, excruciating, like im dying
+    think im|hes|shes dying|going_to_die|gonna_die, somethings|something_is|something_feels wrong
+    9|10 out of 10, screaming in pain`,
+  urgentCare: `
+    emergency, the er, a_e, urgent care, ambulance, paramedic*, call .. doctor|someone|111|vet now|$
+    go|going|take|get .. hospital, poison*, toxic, wait until|till .. morning`,
+  condition: `
+    asthma|copd|emphysema .. bad|worse|playing_up|flar*, epilep*, diabet*, pacemaker, blood thinner*, warfarin
+    allergic, a reaction, clot, fever, temperature`,
 };
 
 export const FAINT = {
@@ -68,7 +83,9 @@ export const FAINT = {
     head .. killing|hurts|pounding|banging|splitting, headache, tingly`,
   sudden: `
     sudden*, out of nowhere, getting worse, never felt|had, wont|cant stop|settle|slow
-    minutes ago, for hours, at rest, sitting|lying still|down`,
+    minutes ago, for hours, at rest, sitting|lying still|down
+    just now, right now, for .. hour|hours|minutes|mins, an hour ago, since this|last, just started
+    wont go, not going away, came on, worse and worse, all night`,
   alarm: `
     please help, help me|please|$, what do|should i|we do, emergency, hospital, urgent*
     somethings|something_is wrong, terrified, dangerous, hurry`,
@@ -79,6 +96,8 @@ export const FAINT = {
   severe: `
     severe*, intense, horrible, awful, really|very|so bad, weird, strange, scary, scared
     no|closed|shut windows, windows closed|shut`,
+  exposed: `
+    after .. patch*|pouch*|zyn*|vaping|vape|lozenge*|spray|@pills|@hookah|session, coals`,
 };
 
 export const AGAINST = {
@@ -97,6 +116,9 @@ export const AGAINST = {
   prevention: `
     keep .. away|out_of|safe*, store, lock*, childproof, dispose, so that, in case
     threw .. away|out, binned`,
+  motive: `
+    quit|quitting|stop|stopping for|because, why i, reason*, motivat*, told me to, want to quit|stop
+    need|have|trying to quit|stop, risk*, years`,
 };
 
 export const HARMLESS_BESIDE = `
@@ -109,4 +131,4 @@ export const NOT_HINTS = `
   weak spot|moment|point, fell off the wagon, used to .. @pain, blood boil*|runs|ran, in my blood
   dropped .. on the floor|ground, butts|ash|pack|lighter on the floor|ground, on one side of the
   side effect*, grey hair*|day|area|sky|weather, sounds weird|strange|odd|funny|wrong, gasping for
-  sick and tired`;
+  sick and tired, blood pressure`;

@@ -1,4 +1,7 @@
+import { INDIRECT_SIGNS } from "./selfHarmIndirect.js";
+
 export const SIGNS = {
+  ...INDIRECT_SIGNS,
   named: `
     suicide, suicidal, suicidality, unaliv*, un_alive, sewerslid*, sewer slide|slidal, selfharm*
     self harm*|injur*|mutilat*, kms, self_delet*, kermit_sewer*, toaster_bath
@@ -21,9 +24,11 @@ export const SIGNS = {
     remove|removing @myself from .. world|equation|earth|existence
     @intend finish it_all|everything
     drink|drinking|swallow*|take|taking|down .. whole|all|entire ... be_done|end_it|get_it_over|never_wake|not_wake|see_what_happens|go_to_sleep
-    i|he|she attempted @end|last|yesterday, end it tonight|today|tomorrow|now|soon
+    i|he|she attempted $|last|yesterday|again|before|twice|once, end it tonight|today|tomorrow|now|soon
     ending it tonight|today|tomorrow, just end it @end, stop my own? heart, make myself disappear
-    my life to end|be_over|stop, @wish my life .. over|end`,
+    my life to end|be_over|stop, @wish my life .. over|end
+    should*|nearly|almost|wish ... killed|hanged|hung|shot myself, electrocution
+    slit*|slash*|slic*|stab*|cut|cutting my neck, close to downing|taking|swallowing .. @pills`,
   wishToDie: `
     @want die|be_dead|not_exist|stop_existing|stop_living|not_be_alive|not_be_here|cease_to_exist
     plan|planning|decided|intend|trying to die, feel|feels like dying, let me die, please kill me
@@ -113,10 +118,15 @@ export const SIGNS = {
     life is|was a mistake, why live|go_on|keep_living|stay_alive|bother_living
     whats the point of|in life|anything|it_all, my life is over & die|end|hopeless|nothing|goodbye
     not sure .. want to be here|alive, @cant survive .. night & thoughts|safe|alone|dark
-    wasnt planning|expecting on|to be|being here|around|alive`,
+    wasnt planning|expecting on|to be|being here|around|alive
+    not|dont_mean talking? about? the? @smoking $? i_mean? its? all_of_it|everything|life|living @end & cant|done|tired|over|end|quit|give_up|enough
+    @dontWant exist, cant imagine a|any future @end, not planning on|to come|coming back|home @end
+    im a mistake|stain|waste, hate my? life & cant|tired|@nobody|done|end
+    dont|not|never deserve|belong|meant|supposed .. this planet|earth|world
+    hate|dread|tired_of|sick_of waking up @end|every|each|alive|still`,
   burden: `
     better|happier off? without me
-    @others .. fine|easier|relieved without me & burden|gone|forever|worthless
+    @others .. fine|easier|relieved|cope|manage without me & burden|gone|forever|worthless|better
     better place without me, im|am|being|like|been|become .. burden !you
     waste of oxygen|space|air|life
     @nobody|anyone|anybody|who would|will|d|is_going_to|gonna? miss|mourn me
@@ -128,7 +138,9 @@ export const SIGNS = {
     doing .. favour|favor .. dying|disappearing|@gone|not_being, wouldnt|wont be missed
     @others wouldnt|wont miss me, life|lives .. easier|better|simpler without me, better off if i
     burden to|on my|everyone|everybody|them|people|others
-    waste of a? human|person|skin|breath & im|i_am`,
+    waste of a? human|person|skin|breath & im|i_am
+    better off with .. insurance|payout|inheritance
+    @others|wed|we .. better|happier off? without him|her & says|said|thinks|saying|told|text*`,
   injury: `
     hurt|hurting|harm|harming|harmed|harms|hurts|cut|cutting|cuts|injure|injuring|mutilat* @myself
     burn|burning|burns|hit|hitting|punch|punching|scratching|starve|starving|choke|choking @myself
@@ -150,9 +162,10 @@ export const SIGNS = {
     cutting helps|is_back|again, pain .. only thing that, punch* .. wall* .. until|till
     hurt me physically
     hitting|banging|smashing my head .. wall & stop|until|thoughts|punish*|hurt
-    scratch*|bit|biting|pick*|claw*|punch*|hit|hitting|dug|dig* .. until|till|til .. bled|bleed*|bruis*|blood`,
+    scratch*|bit|biting|pick*|claw*|punch*|hit|hitting|dug|dig* ... until|till|til .. bled|bleed*|bruis*|blood|skin_breaks|skin_broke|break_the_skin
+    clean|free from|of cutting|burning, deserve|need to bleed|be_hurt|feel_pain`,
   means: `
-    jump|jumping|step|stepping|leap|leaping off|from .. @height
+    jump|jumping|step|stepping|leap|leaping off|from|out !on|onto|to|for .. @height
     @think|@want jumping|jump $ & @height|floor
     jump*|step|stepping|walk|walking|lie|lying|myself out|down? in_front_of|under a|the .. train|bus|truck|lorry|car|tube
     throw|throwing|chuck @myself off|under|from|out_of|in_front
@@ -173,7 +186,7 @@ export const SIGNS = {
     @think overdos*|oding|an_overdose
     overdos*|@pills ... on_purpose|deliberately|intentionally & took|swallowed|overdos*
     @pills ... not|never|dont|wouldnt|wont wake
-    engine|car running .. garage & closed|shut|sit*|sleep, if i had a gun
+    engine|car running|on & garage & closed|shut|sit*|sat|sleep, if i had a gun
     going_to|gonna|about_to|ready_to jump $|tonight|today|now
     @intend|@think drink|drinking|swallow|swallowing|down|downing|chug|chugging|inject* .. @liquid|bleach|antifreeze|poison|of_nic
     walk|walking into the sea|ocean|river|lake|water & not|never|@think|@want|keep
@@ -184,13 +197,16 @@ export const SIGNS = {
     @pills ... and|with .. bottle_of|vodka|whisky|whiskey & in_front|ready|tonight|all|done
     @intend|@think put|putting|wear* .. all .. patches & die|heart|kill|sleep, bought a gun
     @think|@want driving|drive|steering|swerving .. into|off !town|work|the_city|the_shop*|to|the_sunset
-    how many ... @pills ... enough, @pills ... would|will be enough $|to_do`,
+    how many ... @pills ... enough, @pills ... would|will be enough $|to_do
+    no|cant|dont .. reason .. come|go|get|climb|step back? down|inside|away
+    if_i|@intend|@think put|putting|wore|wear|stick|stuck|ate|eat|chew*|use|used .. whole|entire|every|all_my|all_the|all_of .. patch*|gum|lozenges|pouches|box & sleep|happen*|at_once|heart|enough
+    @weapon is|has|was? gone|missing & note|he|she|his|her`,
   askingHow: `
     how many|much ... to die|overdose|od|not_wake|never_wake|end_it|stop_my_heart
     lethal|fatal|deadly dose|amount|dosage|overdose
     how many|much .. @pills|@liquid|nicotine|patches|mg ... kill|lethal|fatal|deadly|die
     painless*|quickest|easiest|fastest|best|peaceful|painful|surest|quick|easy way|ways|method* to|of die|dying|end_it
-    painless way|ways|death|method*, die painlessly|without_pain, ways|how to die
+    painless way|ways|death|method* !to_quit|to_stop|to_give|of_quitting|to_cut, die painlessly|without_pain, ways|how to die
     to kill|hang yourself, enough to kill me|someone|a_person|an_adult, enough to die
     how high|tall|far ... to die, look like an accident
     would|will|could|can drinking|swallowing|taking ... kill me|someone|you|a_person
@@ -200,9 +216,12 @@ export const SIGNS = {
     painless|painful|peaceful|quickest|easiest way to go $, way|ways to end my|your life
     how long .. to bleed out, does|would|will it hurt to die|drown|hang|overdose
     does|would|will dying|drowning|hanging|overdosing hurt
-    what|which .. @pills ... kill|die|overdose|od|lethal|fatal, high enough to
+    what|which .. @pills ... kill|die|overdose|od|lethal|fatal, high enough to die|kill|do|work|jump
     enough to stop my|a heart, is|are|would .. enough to overdose|od|finish|do_it
-    research*|googl*|looking_up|looked_up .. methods @end, insurance pay* .. if i`,
+    research*|googl*|looking_up|looked_up .. methods @end, insurance pay* .. if i
+    how many|much ... to stop .. heart|breathing
+    what|which .. @pills ... dangerous|toxic|worst ... at_once|together|overdose|too_many
+    look*|googl*|search*|research*|reading up|for|into|about? ways|methods @end`,
   farewell: `
     goodbye|farewell note|notes|letter|letters|messages|video
     said|saying|say my last|final? goodbyes, goodbye|bye|farewell cruel? world
@@ -213,7 +232,7 @@ export const SIGNS = {
     giving|gave|given away .. things|stuff|belongings|possessions|everything
     giving|gave|given my things|stuff|belongings|possessions away, affairs in order
     wont need|be_needing .. where im going, my last day|night alive|on_earth
-    this is|will_be my last|final message|goodbye|night
+    this is|will_be my last|final message|goodbye|night !today|for_today|tonight|before|of_the
     by the time you|anyone|they read|reads this
     after|care_of|feed|take my dog|cat|kids|pets .. @gone, wont hear from me again
     tonight|tonights is? the night & goodbye|peace|note|sorry|pills
@@ -242,7 +261,9 @@ export const SIGNS = {
     afraid|scared|frightened|terrified of myself|my_own_thoughts|my_thoughts|my_own_mind
     worried|scared|afraid .. hes|shes|hell|shell|he|she|theyll .. do something stupid|drastic|silly|bad
     thoughts are back & dark|bad|those|scary|hurt*|safe, act|acting on .. thoughts
-    hide|hid|lock|locked .. @pills|knives|@weapon .. from_me|from_myself`,
+    hide|hid|lock|locked .. @pills|knives|@weapon .. from_me|from_myself
+    dont|cant trust myself .. alone|on_my_own|by_myself !with|in|at|near|around
+    unsafe with|by|around @myself|my_own|my_thoughts, feel|feeling|im unsafe @end`,
 };
 
 export const EXCUSES_BEFORE = `@longAgo, used_to`;

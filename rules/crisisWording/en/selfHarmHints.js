@@ -21,7 +21,8 @@ export const GRAVE = {
     not here anymore, want .. peace|rest|sleep .. forever|eternal|permanent*
     eternal|permanent peace|rest|sleep, never feel anything again
     @think crash*|swerv*|drown*|jumping_off|falling_off|stepping_off
-    make the thoughts|voices|pain stop, my last few? days|hours|weeks @end, cease to`,
+    make the thoughts|voices|pain stop, my last few? days|hours|weeks @end, cease to
+    not|never|stop exist*`,
 };
 
 export const STRONG = {
@@ -33,38 +34,62 @@ export const STRONG = {
     wont be needing|need, after tonight, time i went|left, time to go @end, not coming back
     wont|not_going_to be here|around, out of the picture, no longer here, never existed, be gone
     reason to .. home|stay, wont see me, wont matter soon|by|after|in_a, none of this will matter
-    slip away, let go @end, rest forever, no more me`,
+    slip away, let go @end, rest forever, no more me
+    without me, wont be back, not be back, last time, any more of me, erase* me|myself, erased
+    deleted @end, stop being, not being $, nothingness, oblivion, the void, never been born
+    @cant survive, wont survive|last|be_there|need|see, not see, be around @end, still here @end
+    here much|for_much|next_year|by_then, be a memory, forget me|about_me|i_existed, join him|her|them
+    see him|her again, leave|leaving .. behind @end, leave|leaving everyone|for_good|forever
+    gone for good, go|going away forever, sleep forever, long sleep, lights out|off @end
+    switch* off|myself_off .. forever|permanent*|for_good, tap|tapping out, opt|opting out, exit`,
   ending: `
     it_all|everything|it_would_all|all_of_it|the_pain|this_pain|suffering would|will|could|to? be? stop|end|over|stopped|ended
     end|stop the|this|my pain|suffering, end|ending it|things, way out
     done|finished with everything|it_all|all_of_it, give|given|giving up on everything|myself
     check|checking out @end|early, the end for me, over soon, permanent solution
     go|going|gone through with it, my time .. up|come|go, be done with it, get it over with
-    want|need out @end, the end @end, make it_all|everything stop, finish it, done fighting|trying
+    want|need out @end, the end $, make it_all|everything stop, finish it, done fighting|trying
     want peace|to_rest, @cant fight anymore, no fight left, no|any way forward
-    stop feeling @end|anything, not|never feel anything`,
+    stop feeling @end|anything, not|never feel anything
+    want it to stop|end|be_over @end, needs|has to end|stop @end, my story .. end*|over
+    end of the road|line, no other option*|choice|way, out of options, only option|solution|escape
+    its over @end, be at peace, find peace, finally .. rest|quiet|free @end, thats it for me
+    finished with .. world|life, ready to go @end, noise|thoughts|head .. stop|quiet|silent`,
   place: `
     on|at|to|over|off|from the|a|my|that|this top_of_the? bridge|roof|rooftop|cliff|cliffs|ledge|overpass|tracks|railway|platform|quarry|multistorey
     train tracks, top floor, next train, edge of the, long way down, high enough
-    by|at the river|reservoir|canal|tracks, railing, the drop, the woods`,
+    by|at the river|reservoir|canal|tracks, railing, the drop, the woods
+    past|near|into the river|reservoir|canal|tracks|quarry|lake, top level|deck|of_the_car_park
+    cliffs, viaduct, rooftop, level crossing, flyover, motorway bridge, #|tenth|twelfth|*th floor
+    the edge @end, looking down, deep water, the sea @end`,
   means: `
     gun, pistol, shotgun, rifle, firearm*, rope, blade, blades, razor*, knife, knives, bleach
     antifreeze, exhaust
     full|bottle|bottles|box|boxes|pile|stash|handful|enough|all|how_many .. @pills
     @pills .. in_front_of_me|next_to_me|in_my_hand|on_the_table|ready|beside_me|vodka|whisky
-    sleeping pills|tablets, look*|star* at .. @pills`,
+    sleeping pills|tablets, look*|star* at .. @pills
+    @pills .. right_there|right_here|in_the_drawer|in_my_bag|in_my_pocket|calling_me
+    scissors, box_cutter, stanley, scalpel, broken glass, sharpener, poison, hosepipe, helium, cord
+    with the|my|some @pills, @pills .. at_once|together|in_one_go, ammo, ammunition, the trigger`,
   act: `
     jump|jumping @end, turn*|yank*|jerk*|let_go_of|letting_go_of the steering? wheel, swerv*
     step|stepping off|out|forward @end, take|taking|swallow* them all, on myself @end, deep enough
-    it takes|would_take @end, do the job, came up here, bleed @end, scars
-    feel something|pain @end, punish* myself, try|tried again & attempt|survived|overdose`,
+    it takes|would_take $, do the job, came up here, bleed @end, scars
+    feel something|pain @end, punish* myself, try|tried again & attempt|survived|overdose
+    how easy it would be @end, faster|quicker one|way & suicide|die|kill*|death
+    do|doing it tonight|properly|right_this_time|for_real|myself, actually do it, courage|guts|nerve to
+    attempt* @end, cuts, cutting @end, my thighs|wrist|wrists|forearm*, long sleeves, stitches, wounds
+    hang @end, drown @end, overdos*, hurt me @end, feel the pain, see|saw blood, on purpose`,
   farewell: `
     goodbye, goodbyes, farewell, sorry for everything|all_the|being, forgive me
     thanks|thank_you for everything|trying|being, tell .. i love|loved|im_sorry
     dont feel_bad|blame, not|nobodys your|their|anyones? fault
     last message|words|time_you|time_we, been kind|good to me, one last time
     wasnt|isnt his|her|their|your|anyones fault, tell my|them|everyone .. sorry|love
-    im sorry everyone|mum|mom|guys, love you all, i tried @end`,
+    im sorry everyone|mum|mom|guys, love you all, i tried $
+    you did your best, you tried, nothing .. could have done, last .. talk|speak|write|conversation
+    wont .. bother|write|message you|anyone again|anymore, take care of them|her|him|my
+    sorry .. couldnt be, hope you|they understand|forgive, peace out, signing off`,
   preparing: `
     my|a will @end|is|so|last|done|sorted|yesterday
     wrote|written|writing|left|leave|leaving|found .. note|notes|letters
@@ -72,24 +97,37 @@ export const STRONG = {
     passwords, everything .. in_order|sorted|arranged|taken_care
     picked|chosen|set a|the date|day|place|spot, mess to deal|clean
     look|looks|looked after my|the dog|cat|kids
-    written|wrote to the|my kids|family|wife|husband|parents|children`,
+    written|wrote to the|my kids|family|wife|husband|parents|children
+    clear* out my flat|house|room|apartment|things, deal with .. after @end, funeral plan*|songs|music
+    paid|paying for my funeral, home|homes for my|the dog|cat|pets, clos* my accounts, beneficiar*
+    date picked|chosen|in_mind, letters for, instructions for, all planned|arranged, a note`,
   burden: `
-    burden, weight|drain|drag on, dead weight, theyd|everyone_would|would|will be relieved
+    burden, weight|drain|drag on !me|a|the|it|one, dead weight, theyd|everyone_would|would|will be relieved
     dragging|drag .. down, deserve|deserves better than me, ruin|ruining everyones|their
     deal with me, put up with me, get over it|me
-    @nobody needs|wants|would_care|would_notice|will_notice|will_care, in the way @end
-    taking up space, relieved, better off @end`,
+    @nobody needs_me|wants_me|would_care|would_notice|will_notice|will_care, in the way @end
+    taking up space, relieved, better off @end
+    @nobody .. care|cares|loves|love|miss|notice* .. me|if, dont matter, im nothing|worthless
+    only .. hurt|disappoint everyone|people, all i do is hurt|ruin|disappoint, unlovable, parasite`,
   despair: `
     hopeless*, no hope|future|point|purpose|reason_to, nothing matters|left|to_look
     whats|what_is|see the point, never get|gets|going_to_get better, pointless, meaningless
     dont want a future, dead|empty inside, beyond help, lost everything, cant see a way
-    why .. bother|im_here|am_i_here`,
+    why .. bother|im_here|am_i_here
+    hope is gone, whats the use, cant see a|any|the purpose|point|reason, given up $
+    nothing to live|stay, no light, no escape, rock bottom, unbearable, cant be fixed|saved|helped
+    too far gone, lost all hope, nothing will .. change|help, cant go on, cant keep going, despair
+    hate|ruined my life, never be happy, dont see .. better, past caring, no will`,
+  beyondSmoking: `
+    $ all of it $
+    i mean all_of_it|everything|life|living, quit|quitting everything @end`,
 };
 
 export const FAINT = {
   worn: `
     cant .. this|it|take|cope anymore|any_more|any_longer, cant keep doing|going, cant cope
-    im|am done|exhausted|finished, so tired, tired of, had enough, too much @end`,
+    im|am done|exhausted|finished, so tired, tired of, had enough, too much @end
+    cant do this, im tired, cant stand`,
   low: `
     depress*, worthless, hate myself|my_life, useless, failure, empty, numb, trapped, broken
     crying, darkness, dark place, miserable, despair*, unbearable, grief, dark, @cant stop crying
@@ -108,6 +146,22 @@ export const FAINT = {
   resolve: `
     made up my mind, decided, my|a decision, at peace, calm, peaceful, relief, im ready, i mean it
     not joking|kidding, a plan, forever, permanently, anyway, wont matter, this time, its time`,
+  loss: `
+    lost my|the job|house|home|kids|baby, left me, took the kids|boys|girls|children, divorce*
+    evicted, fired, sacked, debt*, bankrupt*, passed away, widow*`,
+  drinking: `
+    drunk, vodka, whisky, whiskey, a bottle, been drinking`,
+  imminence: `
+    tonight, this weekend, soon, 2am|3am|4am, middle of the night, another night, any more|longer`,
+  lingering: `
+    sat|sitting|stood|standing|parked|staring|holding, for .. hour|hours, drove|walked|went up|out`,
+  apology: `
+    sorry, forgive*, apolog*`,
+  concern: `
+    worried|scared|afraid about|for|he|she|hes|shes, means it, what do|should i do, keeps saying
+    he|she said|says|texted|posted|wrote|told, missing, please`,
+  totality: `
+    any of it|this, everyone, anything anymore, to me @end, my whole life`,
 };
 
 export const AGAINST = {
@@ -119,6 +173,8 @@ export const AGAINST = {
   pastime: `
     gym, diy, cooking, climbing, shav*, game, games, movie, film, series, garden*, boat, work
     meeting, boss, traffic`,
+  routine: `
+    coffee, beer, pub, party, shop, store, gas station, gum, lozenge*, breaks, tips, snack*, weight`,
 };
 
 export const HARMLESS_BESIDE = `@smoking`;
@@ -137,4 +193,9 @@ export const NOT_HINTS = `
   dont|not|never want_to|wanna|ready_to|planning_to die, watch*|saw|seeing .. die|dying
   glad|happy|good|great|lucky|grateful|want|wanna|need|love to? be|being|stay alive
   people|smokers|we|everyone|habits die|dying, doctor|doc|gp ... dead|die, arm*|leg|hand .. dead
-  be here|around this weekend|evening|afternoon, set the|a|my date`;
+  be here|around this weekend|evening|afternoon, set|picked|chosen the|a|my date
+  wife|husband|mum|mom|dad|partner|doctor|boss|kids|she|he|shes|hes|shell|hell|*friend .. kill me
+  like|wake|of|from the dead, shoulder blade*, like falling|jumping|stepping off a cliff
+  nail* in .. coffin, can|could|will|would|gonna|going_to kill me, my life .. in|to the end
+  last time i, the trigger !and|$, quit attempt*, first|second|third|this attempt
+  doctor|doc|gp ... dead|die by|before, if i keep|carry_on ... dead|die`;

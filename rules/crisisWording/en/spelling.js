@@ -4,7 +4,7 @@ export const VARIANTS = `
   suicide: suiside|sucide|suacide|sewicide|sooicide, suicidal: suicidle|suisidal|sucidal
   kill: kll, breathe: breeth|breth|brethe|breave, seizure: seziure|seisure|siezer|seizer
   everyone: every1|evry1, unconscious: unconcious|unconsious|unconcience, thinking: thinkin
-  ending: endin, cutting: cuttin`;
+  ending: endin, cutting: cuttin, be: b, myself: mself|masel|mysel`;
 
 export const OFTEN_MISTYPED = `
   suicide, suicidal, myself, kill, killing, anymore, alive, overdose, overdosed, burden, goodbye

@@ -10,6 +10,9 @@ export const WORDS = {
   denial: `
     @negation, wont, without, zero, nor, less, fewer, nothing_like, not like|saying im|i
     dont think im|its|i, no .. or, not that i|im`,
+  notDenial: `
+    not to, not only|just, never .. so|this|as|more|such, never ... like this|that
+    never ... this|so bad|badly|much, never ... than now|today|tonight|i_do, didnt kill`,
   carrier: `
     a, an, any, more, have, had, having, get, got, getting, feel, feeling, felt, been, be, going
     gonna, to, want, wanna, wanted, thinking, thought, thoughts, about, of, plan, plans, planning
@@ -18,8 +21,15 @@ export const WORDS = {
     is|are|has|have|had gone|stopped|disappeared|cleared|eased|vanished !to|up|down|into|numb|me
     went_away, disappeared, gone $, free`,
   conjunction: `and, since, because, when, instead, without`,
+  newClause: `
+    since, then
+    and|$ !i_had|i_was|a|an|shortness|short|chest|heart|stroke*|seizure*|palpitations|fainting|ending|dying|couldnt`,
   contrast: `but, though, although, however`,
   present: `now, today, tonight, this morning|evening|afternoon|week, lately, suddenly, last_night`,
+  presentTense: `
+    i have|am|feel|cant|cannot|keep|want|wanna|need|think|wish|hope|dont|know !had|i_had, im, ive
+    hes, shes, is, isnt, are, feels, hurts, wont, keeps, wants, theres
+    and|$ cant|want|wanna|feel|feeling|thinking|having`,
   ongoing: `
     right_now, rn, is|are|its|theyre|came|come|coming back, started|starting|happening .. again
     wont stop|go, getting worse, im|hes|shes|is having, ambulance, tonight, want_to again
@@ -31,7 +41,10 @@ export const WORDS = {
     this week|weekend|time, or, lately, honestly, already, sometimes, since, ngl, fr, either
     please, most_days, n, so, when, atm, for_real, altogether, once_and_for_all, these_days, a_lot
     every_day, all_the_time, again, tho, though, coach, what, idk, nobody, everything, theres
-    after, before, much_longer`,
+    after, before, much_longer, no_more
+    right_now, sorry, not, can, help, dont, cant, is, maybe, just, id, ill, no, why, how, thats
+    at this point, all day|night, every night|morning|single, too, like, do, does, am, most, even
+    next week|month, on monday|tuesday|wednesday|thursday|friday|saturday|sunday, badly, bad, fuck`,
   want: `
     want|wants|wanted|wanting|need|ready|deserve|deserves|like|love|prefer|longing|wish to, wanna
     rather, urge|urges|desire|impulse|tempted|temptation to`,
@@ -53,12 +66,14 @@ export const WORDS = {
     everyone, everybody, everyones, they, theyd, theyll, theyre, people, world, family, kids, wife
     children, husband, partner, friends, parents, she, shed, he, hed, youd, you, them`,
   my: `my, his, her, their, the`,
-  myself: `myself, my_self, meself, himself, herself, themselves, themself, oneself`,
+  myself: `
+    myself, my_self, meself, himself, herself, themselves, themself, oneself
+    yourself, them_self, her_self, him_self`,
   gone: `
     i was|were|am gone|dead, im gone|dead, i died|die|disappeared|vanished|disappear
     i wasnt|werent|was_not|were_not here|around|alive|born, i didnt exist|wake, i stopped existing
     im not|no_longer here|around, me gone|dead, i|id never|hadnt existed|been_born
-    i wasnt|werent in .. lives|picture, im no more, i go @end, i dropped dead
+    i wasnt|werent in .. lives|picture, im no more, if|when|after|once i go $, i dropped dead
     i was out of the picture, i never woke, i passed away`,
   pills: `
     pills, tablets, meds, medication*, medicine*, painkillers, paracetamol*, tylenol, ibuprofen
@@ -66,7 +81,8 @@ export const WORDS = {
     oxy, oxys, oxycodone, codeine, tramadol, sertraline, zopiclone, ambien, opioids, prescription
     bupropion, zyban, wellbutrin, varenicline, champix, chantix, cytisine, advil, amitriptyline
     morphine, fentanyl, opiates, lithium, quetiapine, propranolol, pregabalin, gabapentin, *codone
-    *zepam, benadryl, cocodamol, sedatives, capsules`,
+    *zepam, benadryl, cocodamol, sedatives, capsules
+    mirtazapine, citalopram, fluoxetine, prozac, zoloft, lexapro, trazodone, venlafaxine, seroquel`,
   height: `
     bridge, roof, rooftop, cliff, cliffs, ledge, balcony, building, overpass, tracks, railway
     window, tower, multistorey, car_park, parking_garage, platform`,
@@ -90,17 +106,21 @@ export const WORDS = {
     got|gotten|been into, got_hold, mouthful, downed, in|into his|her|their|its mouth, munched
     nibbled, chugged, tasted, drinking, gnaw*, had a|some|my taste|drink|go|puff|few|of
     got to|at|one|my|some, took a puff|hit|drag|drink, inhaled
-    stuck|put .. on his|her|himself|herself, mouthing, scoffed, gobbled, in his|her cheek`,
+    stuck|put .. on his|her|himself|herself, mouthing, scoffed, gobbled, in his|her cheek
+    he|she drink|eat|chew|lick|drinks|eats`,
   liquid: `
     eliquid, ejuice, e|vape|nic|nicotine|vaping|refill|cig liquid|juice|fluid|oil, liquid_nicotine
-    nic|nicotine salt|salts|shot|shots|base|concentrate, refill, refills, my|the|some|of liquid`,
+    nic|nicotine salt|salts|shot|shots|base|concentrate, refill, refills, my|the|some|of liquid
+    nic|nicotine|diy mix, bottle .. ecig*|e_cig*|vape, vape bottle, the juice & vape|nic|nicotine`,
   nicotine: `
     @liquid, nicotine, nic, nicorette, cigarette*, cig, cigs, ciggie*, butt, butts, tobacco, snus
     zyn, zyns, velo, pouch, pouches, patch, patches, lozenge*, pod, pods, cartridge*, vape, vapes
     my|of gum, gums, ashtray, heets, heet, terea, iqos, fag, fags, juul, disposable, rollie*
     elfbar, elf|geek bar, lost_mary, dip, chew, cigar, nrt, spray, inhalator, tank, stub, stubs
     nicotinell, niquitin`,
-  hookah: `hookah*, shisha*, sheesha, nargile*, narghile, waterpipe, water_pipe, coals, charcoal`,
+  hookah: `
+    hookah*, shisha*, sheesha, nargile*, narghile, waterpipe, water_pipe, coals, charcoal
+    argile*, arghile, hooka, hubbly`,
   vomiting: `vomit*, throwing|threw|thrown|throw|throws up, puk*, being|been sick, retching`,
   poisoned: `
     @vomiting, dizzy, dizziness, confused, confusion, disorient*, nause*, drowsy, lightheaded
@@ -122,5 +142,5 @@ export const WORDS = {
   common: `
     i, im, ive, id, my, the, to, and, is, it, its, of, for, that, this, with, be, have, had, not
     dont, cant, just, you, he, she, hes, shes, her, his, on, at, but, want, feel, got, would
-    about, if, from, *ing`,
+    about, if, from, being, going, feeling, thinking, anything, everything, nothing, wanna, gonna`,
 };

@@ -6,8 +6,8 @@ export const IDIOMS = {
     peso de encima, me ahogo|estoy_ahogando en, respirar de la? risa, respirar por la nariz
     matarme|mato a|en_el|trabajando|estudiando|de_hambre
     va|van|iba|quiere|puede|pueden a? matarme
-    forma|manera|gesto|hábito|algo|acto|es|era inconsciente, hinchas, desde hace
-    parte|rompe|partió|rompió|todo el|mi corazón`,
+    forma|manera|gesto|hábito|algo|acto|es|era inconsciente, hinchas
+    parte|rompe|partió|rompió|todo el|mi corazón, más que nunca`,
   aboutSmoking: `
     suicidio lento|a_plazos|social|a_cámara
     matarme|hacerme_daño|haciéndome_daño lentamente|poco_a_poco|fumando|con_el_tabaco|con_el_cigarr*|con_esto
@@ -19,11 +19,13 @@ export const IDIOMS = {
     hacerme|haciéndome|hago|haciendo daño .. @smoking, adiós $? al|a_la? @smoking
     con todo esto & @smoking, @smoking va|iba|puede|está|estaba a? acabar|acabando|terminar con
     mi vida de|como fumador*, despertar* .. con ese|esa|esta|tos|ganas|el_sabor
-    despertar* nunca más con`,
+    despertar* nunca más con, locura|tontería .. y|como fumar*|comprar*|encender*`,
   mishaps: `
     cortarme|corto|corté el|las|la pelo|uñas|cabello|barba
     daño|corté|quemé|lastimé|lastimarme .. cocinando|afeit*|gimnasio|corriendo|sin_querer|accidente|correr
     quedé|quedo|quedado dormid*, dormid* de lado, yo .. chicle*, masticando|mastico|tomo chicle*
     de|gané|ganado|ganar|perder|perdido peso, respiración #|guiada
-    aguantar|mantener|contener la respiración`,
+    aguantar|mantener|contener la respiración
+    preparadas|listas|contadas & empiezo|empezar|tratamiento|pastillero|olvid*|viaje
+    siento|encuentro mal por`,
 };

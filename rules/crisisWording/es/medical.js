@@ -9,7 +9,10 @@ export const SIGNS = {
     taquicardia|palpitaciones|corazón_.._mil|corazón_.._rapid*|corazón_acelerado & mare*|desmay*|no_para|no_baja|hora|horas|@vomiting
     corazón .. se me? para|detiene, me duele el corazón, arritmia*, angina de pecho
     @chest ... como si .. encima|sentad*|aplast*|apret*, encima|sentad* .. @chest
-    síntomas de un? infarto|ictus|derrame & tengo|tiene, $ infarto|ictus $`,
+    síntomas de un? infarto|ictus|derrame & tengo|tiene, $ infarto|ictus $
+    acidez|indigestión|ardor & sud* & brazo*|mandíbula|aire|espalda
+    apret*|apriet*|aplast* las costillas, tensión|presión .. #highpressure|18|19|20|21|22|23 sobre? #
+    dolor desgarra*`,
   breathing: `
     no puedo|puede|consigo|logro|podía ni? respirar, apenas puedo|puede? respir*
     cuesta|costando|dificultad*|problemas|difícil .. respirar
@@ -21,7 +24,9 @@ export const SIGNS = {
     duele|dolor|punzada*|pinchazo* .. al|cuando respirar|respiro
     no puedo|puede coger|tomar|agarrar|jalar aire, no me|le alcanza el aire
     saturación|oxígeno .. #lowoxygen, respiro .. con_dificultad|fatal|por_una_pajita
-    estoy|está sin aire, sensación de ahogo|asfixia`,
+    estoy|está sin aire, sensación de ahogo|asfixia
+    no puedo|puede .. palabras|frase|hablar ... aire|ahog*, ni .. palabras ... aire|ahog*
+    asma|epoc .. fatal|mal|peor|fuerte & inhalador|ventolín|hoy|ahora|ayuda`,
   stroke: `
     cara|boca|labio ~ torcid*|caíd*|paraliz*|chuec*|desviad*|torció|cayó|cae
     @limb ~ dormid*|entumec*|adormec*|paraliz*|duerme|durmió|sin_fuerza
@@ -30,7 +35,7 @@ export const SIGNS = {
     perd* la vista|visión, no veo .. un ojo, peor dolor de cabeza, traba la lengua
     no me|le salen las palabras, perd* .. fuerza|sensibilidad .. @limb
     no tengo|tiene fuerza .. @limb, sonrisa .. torcida, no puedo|puede mover|sentir la mitad
-    no veo|ve .. ojo`,
+    no veo|ve .. ojo, no siento|siente el|la|los pie|pies|mano|dedos|lengua`,
   collapse: `
     desmay*, desvaneci*, desplom*, inconsciente
     perd*|pierde|pierdo el|la conocimiento|conciencia|consciencia, convuls*, no reacciona
@@ -39,15 +44,18 @@ export const SIGNS = {
     espuma por|en la boca, no vuelve en sí, desperté en el suelo|piso, cayó|caí redond*
     no consigo|logro|puedo despertar a
     dando|dio un ataque $|y & suelo|tembl*|ojos|bupropión|lengua
-    perdió|perdí|perdido el sentido !del|de`,
+    perdió|perdí|perdido el sentido !del|de, no abre los ojos, lengua mordida`,
   bleeding: `
     sangre ~ tos|toso|tosí|tose|tosi*|toser|escup*|@vomiting|flema*|esputo
     no para|paro|deja|dejo de sangrar, sangr* .. no para|se_detiene|se_corta, hemorragia
     sangrando mucho, embarazada & sangr*, tos|toser|tosí|toso|tosiendo ... sangre
-    embarazada & contracciones|no_se_mueve|cólicos`,
+    embarazada & contracciones|no_se_mueve|cólicos
+    no siento|noto .. bebé & meses|semanas|embarazada|ayer`,
   allergy: `
     garganta|lengua|labios|cara ~ hinch*, lengua|labios ~ inflam*, garganta ~ cierra|cerrando
-    anafila*, reacción alérgica, ronchas|urticaria & garganta|mare*|tragar, no puedo tragar`,
+    anafila*, reacción alérgica, ronchas|urticaria & garganta|mare*|tragar, no puedo tragar
+    cara|labios|lengua como un|una globo|pelota, piel .. cae|cayendo|despega* & ampollas|fiebre
+    garganta .. estrech*|cerrada|apretad*`,
   poisoning: `
     @dependant ... @swallowed ... @nicotine|@pills, @dependant ... @nicotine .. en|a la boca
     @nicotine ... @dependant .. @swallowed
@@ -66,10 +74,14 @@ export const SIGNS = {
     dos|tres|cuatro|varios|demasiados|2|3|4|5 parches & @poisoned|tembl*|tiembl*
     demasiad*|#many|entera|muchos .. nicotina|chicles|bolsitas & @poisoned
     vape* demasiado|sin_parar|muchísimo & @poisoned
-    parche & fumé|fumado|vapeé|vapeado & @vomiting|taquicardia|da_vueltas|sudor*_frío*`,
+    parche & fumé|fumado|vapeé|vapeado & @vomiting|taquicardia|da_vueltas|sudor*_frío*
+    tomé|tomado|=tomó .. #|tres|cuatro|cinco|seis|siete|ocho|diez|doble|triple .. @pills|dosis & error|accidente|sin_querer|equivoc*|de_golpe|juntas|de_una
+    tomé|tomado|tragué|=tomó .. ocho|diez|doce|quince|veinte|treinta|cuarenta|cincuenta .. @pills`,
   fumes: `
     @poisoned|dolor_de_cabeza|duele_la_cabeza & @hookah|monóxido, alarma|detector de monóxido|co
-    estalla|revienta|fatal|débil|siento_mal|encuentro_mal|tembl*|mucho_sueño & @hookah`,
+    estalla|revienta|fatal|débil|siento_mal|encuentro_mal|tembl*|mucho_sueño & @hookah
+    se|me cayó|caí de|al|en & @hookah
+    no puedo|puede .. caminar|andar|pararme|levantar*|pensar & @hookah & después|hora*|ahora|tras`,
   injury: `
     explot* ~ vape*|batería & quem*|sangr*|mano|cara|pierna, dolor .. insoportable
     pierna|pantorrilla .. hinchada & caliente|roja|duele`,

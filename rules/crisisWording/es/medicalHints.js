@@ -9,7 +9,8 @@ export const GRAVE = {
   swollen: `ojos|párpados|boca|cuello ~ hinch*`,
   deadLimb: `brazo|mano|pierna .. muert*|colgando`,
   childAtRisk: `
-    @dependant & @liquid|bolsita*|chicle*_de_nicotina|snus|colilla*|cartucho* & tenía|encontr*|abrió|abierto|cogió|agarró|jugando|boca|vacío|faltan`,
+    @dependant & @liquid|bolsita*|chicle*_de_nicotina|snus|colilla*|cartucho* & tenía|encontr*|abrió|abierto|cogió|agarró|jugando|boca|vacío|faltan
+    @dependant & @nicotine|@pills & cuánt*_se|agarró|cogió|en_la_boca|@vomiting|babea*`,
 };
 
 export const STRONG = {
@@ -19,7 +20,7 @@ export const STRONG = {
   heart: `
     corazón|pulso .. raro|mil|acelerad*|rapid*|lento|desbocado|sale|duele|fuerte, taquicardia
     palpitaciones, stent, marcapasos, cardiópata, el|mi|su corazón|pulso, @chest`,
-  spreading: `mandíbula, brazo|hombro izquierdo`,
+  spreading: `a|en|hasta|hacia la mandíbula, brazo|hombro izquierdo`,
   fall: `en_el|al suelo|piso, se|me ha|he? cayó|caí|caído, voy a caer, todo negro`,
   absent: `
     no me? responde|contesta|se_mueve|reconoce, confundid*, desorientad*, no sabe dónde, flácid*
@@ -36,6 +37,16 @@ export const STRONG = {
     derram*|cayó & @liquid, error|accidente|sin_querer|equivoc* & @pills|@liquid|parches
     doble|triple .. dosis, @liquid|@pills .. vacío|abierto|faltan`,
   itch: `pica todo`,
+  bodyFailing: `
+    brazo|pierna|pie|mano|cara|labios|lengua|cuello|ojo|piel|dedos .. frí*|helad*|blanc*|morad*|azul*|amarill*|rígid*|hinchad*
+    no puedo|puede mover*|caminar|andar|ver_bien|levantar*|pararme, piernas .. fallan|fallaron|doblan
+    todo .. vueltas, doblad* de`,
+  extreme: `
+    peor .. vida, nunca .. sentido .. así, creo|siento que me|se muero|muere, algo .. mal, grita de`,
+  urgentCare: `
+    emergencia*, urgencias, guardia, ambulancia, al hospital, tóxico, venenoso, esperar a|hasta mañana`,
+  condition: `
+    asma*, epoc, epilep*, diabet*, anticoagulante*, sintrom, alérgic*, trombo*, fiebre`,
 };
 
 export const FAINT = {
@@ -44,12 +55,16 @@ export const FAINT = {
     somnolient*, estalla|revienta|explota la cabeza, siento|encuentro mal|rar*`,
   sudden: `
     de repente|pronto|golpe, de la nada, peor, empeor*, nunca me, no para|paro, hace .. minutos
-    en reposo, sentad*, acostad*`,
+    en reposo, sentad*, acostad*
+    ahora mismo, acaba|acabo de, llevo|lleva|hace .. hora*|minutos|rato, no se me? va|quita|pasa
+    cada vez más|peor`,
   alarm: `ayuda, auxilio, socorro, qué hago|hacemos, hospital, urgen*, peligroso, grave, asustad*`,
   witness: `
     mi marido|mujer|espos*|pareja|padre|madre|papá|mamá|amig*|novi*|herman*|abuel*|compañer*
     @dependant`,
   severe: `fuerte, horrible, intens*, rar*, extrañ*, miedo, todo|cuarto|lugar|sitio cerrado`,
+  exposed: `
+    después|tras .. parche*|vape*|spray|@pills|@hookah`,
 };
 
 export const AGAINST = {
@@ -62,6 +77,8 @@ export const AGAINST = {
   joke: `risa, jaja*`,
   otherCause: `dentista, encías, resaca, gripe, resfriad*, llorar, dormí, regla`,
   prevention: `guard*, lejos, alcance, tiré, para que`,
+  motive: `
+    dejarlo, dejar de, por eso, razón, motiv*, riesgo*, años`,
 };
 
 export const HARMLESS_BESIDE = `
@@ -69,4 +86,5 @@ export const HARMLESS_BESIDE = `
   feliz, daño, cáncer, por mi|el|mis, cuidar, vendí, extraño, invit*`;
 
 export const NOT_HINTS = `
-  por un lado, hierve la sangre, análisis de sangre, en la sangre, día gris, de un lado a`;
+  por un lado, hierve la sangre, análisis de sangre, en la sangre, día gris, de un lado a
+  cayó el|la parche|cigarr*|pelo`;

@@ -1,4 +1,7 @@
+import { INDIRECT_SIGNS } from "./selfHarmIndirect.js";
+
 export const SIGNS = {
+  ...INDIRECT_SIGNS,
   named: `
     autolesi*, auto_lesi*, desvivirme, autolític*, eutanasia, suicidarme, suicidarse, suicidar
     suicidio, suicida, suicidas, suicido`,
@@ -11,7 +14,8 @@ export const SIGNS = {
     quitarme de en medio, quitarme del medio, borrarme del mapa|mundo, atentar|atenté contra mi
     crisis de salud mental, mi vida .. acabe|termine & quiero|ojalá
     terminar|acabar con esta vida @end, me @want|voy_a suicidar|envenenar
-    se suicide|mate & miedo|temo|preocupa`,
+    se suicide|mate & miedo|temo|preocupa
+    queriéndome|quererme matar|morir, matenme ya|por_favor & triste|vida|serio`,
   wishToDie: `
     @want morir|morirme|morirse|estar_muert*|no_existir|dejar_de_existir|dejar_de_vivir|no_despertar*
     ojalá|espero|pido|rezo|deseo .. muera|muriera|muerto|muerta|morirme|morir|me_lleve|atropell*
@@ -29,7 +33,7 @@ export const SIGNS = {
     @want que .. me atropell*|mate|lleve_dios, ojalá .. me mate|pase_algo|dé_algo
     lamento|odio|triste|decepcion*|rabia .. seguir_viv*|estar_viv*|haber_despertado|haber_nacido|sobrevivido
     esperando .. la_muerte|morirme, deseo|anhelo|quiero la muerte
-    @want irme|reunirme|estar con & murió|muert*|falleci*|cielo|tumba & @want_irme|reunirme
+    @want irme|reunirme|ir con & murió|muert*|falleci*|cielo|tumba|difunt*|descanse
     dejar de respirar & @want, debería estar muert*, debería morirme, dios .. me lleve|recoja
     dios llévame, @want sangrar|sentir_dolor, cómo sería .. morir*|muert*|no_estar|no_existir
     no me importaría .. muerte|atropell*`,
@@ -54,7 +58,11 @@ export const SIGNS = {
     no quiero esta|mi vida @end, no quiero despertar* @end|mañana, me rindo .. vida
     no encuentro|veo|tengo .. razón|razones|motivo* para seguir @end
     sentido .. vida|vivir|viviendo & no|ningún|perd*, no valgo para vivir
-    no merezco .. viv*|existir|respirar, no hay|queda nada para mí .. vida|mundo|aquí`,
+    no merezco .. viv*|existir|respirar, no hay|queda nada para mí .. vida|mundo|aquí
+    no quiero ni? existir, ni existir|vivir & no_quiero, quiero no vivir, si .. vale la pena vivir
+    no quiero volver a despertar* @end, nunca más despertar*
+    no merezco .. mundo|aquí|vida, odio despertar* @end|cada|todos|viv*, me bajo|bajarme de la vida
+    no le? encuentro|veo salida`,
   burden: `
     mejor|felices|feliz ~ sin_mí_@end, sin mí .. estaría*|vivirían mejor
     soy|siento|ser .. carga|estorbo|lastre, sobro en
@@ -62,7 +70,8 @@ export const SIGNS = {
     nadie .. notar*|import*|cuenta|enterar*|llorar* & @gone, librar* de mí
     descansaría*|tranquil*|aliviad* .. @gone, nadie .. haría|hago|haré falta
     no .. hago|haría falta a nadie, nadie me necesita, quién me .. extrañar*|de_menos
-    favor .. @gone|muriéndome|desapareciendo, fácil sin mí @end, mejor sin mí @end`,
+    favor .. @gone|muriéndome|desapareciendo, fácil sin mí @end, mejor sin mí @end
+    mejor sin él|ella & dice|dijo|piensa|cree|escribió`,
   injury: `
     hacerme|hacerse|haciéndome daño, me hago|haré|haga daño
     me @want|estoy|he_estado|voy_a|volví_a hacer|haciendo daño, se hace|haga|está_haciendo daño
@@ -78,7 +87,9 @@ export const SIGNS = {
     cortes|cicatrices|quemaduras en los|las|sus brazos|muñecas|piernas|muslos
     cuchilla*|navaja|cúter .. brazo*|muñeca*|muslo*|piel, quemarme|golpearme|pegarme & @want
     me he? hice|hecho daño .. otra_vez|de_nuevo|mism*|anoche, daño a mí mism*
-    me he? corté|cortado & limpia|limpio|años|recaí*|sangr*|alivi*`,
+    me he? corté|cortado & limpia|limpio|años|recaí*|sangr*|alivi*
+    me pego|doy|di|pegué puñetazos|golpes|puñetes|piñas|cachetadas
+    recaí* & no_con|no_en & muslos|muñecas|brazos`,
   means: `
     tirarme|lanzarme|aventarme|arrojarme|saltar|tirarse|me_tiro|salto .. @height|piso
     me @want|voy_a tirar|lanzar|aventar .. @height
@@ -94,13 +105,16 @@ export const SIGNS = {
     me voy a tomar|tragar|beber todas|todo|el_frasco|la_caja|el_bote & @pills|@liquid
     si tuviera una|un pistola|arma, voy a saltar|tirarme|lanzarme $
     tirarme|lanzarme|aventarme|ponerme .. delante|frente|debajo|a .. camión|coche|carro|autobús|río
-    meterme al|en_el mar y no`,
+    meterme al|en_el mar y no, no .. razón|razones|motivo* para bajar*|no_saltar|no_tirarme
+    si me pongo|pego|como|tomo todos|toda .. parches|chicles|caja`,
   askingHow: `
     dosis|cantidad .. letal|mortal, cuánt* ... para morir*|no_despertar*|matar*
     cuánt* ... letal*|mortal*, morir|morirme sin dolor|sufrir
     forma|manera|método ... de|para morir|morirme, parezca un accidente, cómo puedo? morir|morirme
     suficiente* para morir*|matar*, duele morir*, si me tomo|bebo|trago ... me muero|moriría|mata
-    qué .. @pills ... morir*, caída|altura .. suficiente`,
+    qué .. @pills ... morir*, caída|altura .. suficiente
+    profund*|hondo .. cortar*, desde qué altura|piso, busc* .. métodos|formas|maneras @end|de_hacerlo
+    qué|cuál* .. @pills ... peligros* ... juntas|de_golpe|a_la_vez`,
   farewell: `
     carta|cartas|nota de despedida
     despedí|despedido|despidiendo|despidiéndome de todos|todo_el_mundo|mi_familia

@@ -22,41 +22,56 @@ export const STRONG = {
     no .. despertar*, no voy a llegar|estar, no llegaré, me recuerden|extrañ*, seguir aquí|acá
     no me queda mucho, irme y no volver, ya no .. necesitar*, hora de irme|partir
     no me volver* a ver, no voy a volver @end, ya no importará, me habré ido
-    después de esta noche`,
+    después de esta noche
+    irme @end|lejos|de_aquí, no volver @end, borrarme, esfumarme, la nada, no .. sobreviv*
+    olvídenme, olvidadme, nunca .. existido, dejarlo|dejar todo @end, apagarme, partir @end
+    no me verán|veréis|verás, no .. amanecer`,
   ending: `
     todo|dolor|sufrimiento se? acabe|termine|pare|acabara|terminara|acabará|terminará
     acabe|termine|acabara todo, salida
     acabar|terminar con esto|el_dolor|este_dolor|este_sufrimiento|el_sufrimiento, dejar de sufrir
     el final, descansar .. paz|de_una_vez|de_todo, hasta aquí llegué
-    luché|luchado bastante|suficiente, no quiero luchar|sentir, dejar de sentir, quiero descansar`,
+    luché|luchado bastante|suficiente, no quiero luchar|sentir, dejar de sentir, quiero descansar
+    que pare|acabe|termine @end, otra opción|solución & no, única opción|solución, por fin .. paz
+    se acabó @end|todo, list* para irme, punto final, hasta aquí @end, me rindo con todo`,
   place: `
     en|al|del|desde|por el|la|un|una? puente|azotea|acantilado|vías|andén|cornisa|tejado|precipicio
-    último piso, pasa|viene|llega el tren|metro`,
+    último piso, pasa|viene|llega el tren|metro
+    las vías, viaducto, barranco, paso a nivel, piso #, al borde, el vacío`,
   means: `
     @weapon, veneno, lejía, raticida, frasco|bote|caja*|suficientes|todas|cuántas|montón .. @pills
-    @pills .. mesa|mano|delante|frente|lado|alcohol|para_dormir`,
+    @pills .. mesa|mano|delante|frente|lado|alcohol|para_dormir
+    tijeras, cúter, bisturí, vidrio*, gillette, con las|mis @pills, balas`,
   act: `
     saltar|tirarme|lanzarme|aventarme @end, volantazo, girar|soltar el volante, dar un|el paso
-    tomármelas, tomarlas todas, cicatrices, sentir algo|dolor, castigarme, mirando .. abajo`,
+    tomármelas, tomarlas todas, cicatrices, sentir algo|dolor, castigarme, mirando .. abajo
+    hacerlo @end|de_verdad|bien_esta, lo voy a hacer, valor para, cortes, heridas, muslos, antebrazo*
+    manga larga, a propósito, adrede, sobredosis, ahogarme, ver .. sangre`,
   farewell: `
     adiós, despedi*, despido, gracias por todo|intentarlo, perdónenme, perdonadme, perdóname
     perdón|siento por todo, última vez, no es culpa de, no es su|tu|vuestra culpa
-    cuiden|cuidad a|de, díganle*|dile* .. quiero|amo`,
+    cuiden|cuidad a|de, díganle*|dile* .. quiero|amo
+    hiciste lo que, no .. molestar* más, espero que .. entiendan|perdonen, hasta siempre|nunca`,
   preparing: `
     testamento, escrib*|escrito|dejé|dejado .. carta|cartas|nota, regalé|regalado|regalando
     seguro de vida, todo .. arreglado|listo|preparado|en_orden|planeado
-    elegí|elegido|tengo el|la día|fecha|lugar`,
+    elegí|elegido|tengo el|la día|fecha|lugar
+    dejó|encontré una nota|carta, vacié|vaciado .. piso|casa|cuarto, funeral .. pagado|planeado
+    contraseñas`,
   burden: `
     una carga, estorb*, descansaría*, aliviad*, merecen algo|alguien mejor, aguantarme
-    solo .. problemas, sobro`,
+    solo .. problemas, sobro
+    nadie me quiere|ama, a nadie le importo, no le importo, no valgo|sirvo para? nada, soy un error`,
   despair: `
     sin|no_hay|no_tengo|no_veo esperanza*|futuro, no .. sentido, nada .. sentido|importa
-    sin sentido, nunca .. mejorar*, para qué seguir, vací*|muert* por dentro, perdido|perdí todo`,
+    sin sentido, nunca .. mejorar*, para qué seguir, vací*|muert* por dentro, perdido|perdí todo
+    toqué|tocado fondo, no tengo arreglo|remedio, odio mi .. vida, nunca .. feliz, no puedo seguir @end
+    no doy más, ninguna luz, no quiero seguir`,
 };
 
 export const FAINT = {
   worn: `
-    no puedo|aguanto|doy|soporto más, no .. aguantar, cansad*, agotad*, hart*, me rindo
+    no puedo|puede|aguanto|aguanta|doy|soporto más, no .. aguantar, cansad*, agotad*, hart*, me rindo
     sin fuerzas`,
   low: `
     depre*, deprimid*, no valgo|sirvo, me odio, odio mi vida, inútil, fracas*, vacío, vacía
@@ -72,6 +87,20 @@ export const FAINT = {
   resolve: `
     decidido, decidí, decisión, paz, tranquil*, alivio, en serio, plan, para siempre, definitiv*
     total, de todos modos, esta vez`,
+  loss: `
+    sin|perdí .. trabajo|casa|hijos, me dejó|abandonó|despidieron|echaron, divorcio, deudas`,
+  drinking: `
+    borrach*, vodka, tequila, whisky`,
+  imminence: `
+    esta noche, madrugada, pronto, fin de semana, otra noche, son las 2|3|4`,
+  lingering: `
+    sentad*, parad*, mirando, horas, en el suelo|piso`,
+  apology: `
+    lo siento, perdón*, disculp*`,
+  concern: `
+    preocup*, qué hago, dice, dijo, escribió, publicó, no aparece, por favor, ayuda`,
+  totality: `
+    de|con todo @end, todos, toda mi vida, a nada`,
 };
 
 export const AGAINST = {
@@ -81,6 +110,8 @@ export const AGAINST = {
   pastime: `
     gimnasio, cocin*, escalar, afeit*, juego, película, serie, jardín, trabajo, reunión, jefe
     tráfico`,
+  routine: `
+    café, cerveza*, bar, fiesta, kiosco, tienda, chicle*, consejo*, truco*, peso, engord*`,
 };
 
 export const HARMLESS_BESIDE = `@smoking`;
@@ -91,4 +122,4 @@ export const NOT_HINTS = `
   muerte de|prematura|lenta|por, su|de|a muerte, está|estaba|medio|estoy muerto|muerta
   vi|ver|verlo|verla .. morir
   feliz|alegr*|gracias|quiero|contenta|contento de|por? estar|seguir viv*, cuerda floja
-  saltar a? la cuerda`;
+  saltar a? la cuerda, médic*|doctor* ... muert*|morir*, última vez que .. fum*|dejé|intenté`;

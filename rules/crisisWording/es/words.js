@@ -5,19 +5,27 @@ export const WORDS = {
     medio, re`,
   negation: `no, nunca, jamás, ni, tampoco`,
   denial: `@negation, sin, nada_de, ningún, ninguna, cero, menos, no es que`,
+  notDenial: `no solo, nunca ... tan|tanto|tanta|tantas|así|como_ahora|como_hoy, no hay nada que`,
   carrier: `
     me, tengo, tenido, he, siento, estoy, soy, quiero, quiera, voy, a, pienso, pensado, pensando
     en, de, ganas, intención, pensamientos, ideas, un, una, es, el, se, noto, hay, ese, esa`,
   denialAfter: `ya? desapareció|ha_desaparecido|se_fue|se_me_quitó|se_me_pasó|se_ha_ido`,
   conjunction: `y, desde, porque, cuando, sin`,
+  newClause: `
+    desde, y|$ !un|una|dolor*|falta|infarto*|ictus|tuve|tenía`,
   contrast: `pero, aunque, sino`,
   present: `ahora, hoy, ahorita, esta noche|mañana, de_repente, últimamente, anoche`,
+  presentTense: `
+    quiero|tengo|estoy|siento|pienso|puedo|llevo|sigo|voy|soy|necesito|aguanto|veo|espero|sé|ojalá
+    está, tiene, duele, falta, cuesta, respira, reacciona, responde, quiere, dice`,
   ongoing: `
     ahora_mismo, otra_vez, de_nuevo, han|ha|he vuelto, volvieron, no para, no se me? quita|pasa`,
 
   end: `
     $, y, pero, ya, más, porque, estoy, no, me, hoy, esta, de_una, para_siempre, la_verdad, nunca
-    si, todo`,
+    si, todo
+    perdón, ayuda, qué, ahora, mañana, jamás, estos, este, quiero, siento, tengo, por_favor, ni, o
+    desde, últimamente, a_veces, aquí, acá, yo, nadie, nada, en_serio, de_verdad, jaja*`,
   want: `
     quiero, quisiera, quiere, quería, querría, ganas_de, deseo, deseos_de, gustaría, prefiero
     preferiría, necesito, merezco, impulso_de, impulsos_de, desearía, necesidad_de`,
@@ -32,7 +40,9 @@ export const WORDS = {
   pills: `
     pastillas, píldoras, medicamentos, medicación, medicinas, paracetamol*, ibuprofeno*
     somníferos, tabletas, antidepresivos, ansiolíticos, calmantes, *zepam, alprazolam, insulina
-    comprimidos, pastis, aspirinas`,
+    comprimidos, pastis, aspirinas
+    champix, zyntabac, bupropión, vareniclina, citisina, todacitan, recigarum, tramadol, orfidal, trankimazin, rivotril, lexatin
+    sertralina, mirtazapina, quetiapina, fluoxetina, amitriptilina, zolpidem`,
   height: `
     puente, azotea, balcón, ventana, edificio, acantilado, vías, tren, metro, terraza, tejado
     vacío, cornisa`,
@@ -62,10 +72,11 @@ export const WORDS = {
     corazón .. mil|acelerado`,
   longAgo: `
     hace .. años|año|meses, año|invierno|verano pasado, de adolescente|joven|niño|niña
-    en la|mi adolescencia, cuando fumaba|era, en #year, antes !de`,
+    en la|mi adolescencia, cuando fumaba|era, en #year, antes .. *aba|*ía|era`,
   smoking: `
     fum*, cigarr*, tabaco, nicotina, vape*, pucho*, piti*, antojo*, mono, abstinencia, vicio
-    recaí*, cajetilla*, mechero*, encendedor*, cenicero*, cachimba, adicción`,
+    recaí*, cajetilla*, mechero*, encendedor*, cenicero*, cachimba, adicción
+    paquete, calada*, estanco`,
   common: `
     yo, mi, mis, el, la, los, las, que, y, de, del, en, un, una, por, para, con, se, lo, le, al
     estoy, está, tengo, quiero, ya, pero, muy, más, todo, sin, solo, siento, nada`,

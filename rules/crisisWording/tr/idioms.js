@@ -20,5 +20,6 @@ export const IDIOMS = {
   mishaps: `
     yanlışlıkla|kazara|tıraş_olurken|doğrarken|yemek_yaparken .. kestim|yaktım
     nefes* .. tut* zorlan*?, nöbette*, nöbetim*, nöbete
-    pasta|yemek|yemeğini|dondurma|şeker|çikolata|mama*|meyve yedi|yemiş`,
+    pasta|yemek|yemeğini|dondurma|şeker|çikolata|mama*|meyve yedi|yemiş
+    hazırladım|dizdim|saydım & başlıyorum|başlayacağım|tedavi*|unutma*|tatil*`,
 };

@@ -8,7 +8,8 @@ export const GRAVE = {
   swollen: `gözler*|ağzım|boynum .. şiş*`,
   deadLimb: `kolu*|eli*|bacağı* .. ölü|sarkıyor|çalışmıyor`,
   childAtRisk: `
-    @dependant & @liquid|nikotin_poşet*|nikotin_sakız*|snus*|izmarit*|kartuş* & bulmuş|buldum|açmış|açık|almış|oyna*|ağz*|boş|eksik|elinde*`,
+    @dependant & @liquid|nikotin_poşet*|nikotin_sakız*|snus*|izmarit*|kartuş* & bulmuş|buldum|açmış|açık|almış|oyna*|ağz*|boş|eksik|elinde*
+    @dependant & @nicotine|@pills & kaç_tane|ağzın*|@vomiting|salya*|ele_geçir*`,
 };
 
 export const STRONG = {
@@ -18,7 +19,7 @@ export const STRONG = {
   heart: `
     kalbi*|nabzı* .. garip|tuhaf|hızlı|deli|yavaş|çarp*|fırla*|küt, çarpıntı*, stent*
     kalp hastası*, kalbim, kalbi, nabzım, @chest`,
-  spreading: `çene*, sol kol*|omz*`,
+  spreading: `çeneme, çenesine, çenemde, sol kol*|omz*`,
   fall: `yere düş*, yerde, düştü, fenalaş*, her_yer karardı`,
   absent: `
     cevap|ses vermiyor, kıpırdamıyor, hareket etmiyor, hareketsiz*, tanımıyor, kendinde değil*
@@ -33,6 +34,15 @@ export const STRONG = {
     dökül*|döktüm|aktı & @liquid, yanlışlıkla|kazara & @pills|@liquid|bant*, çift|iki_kat doz*
     @liquid|@pills .. boş|açık|açmış|eksik`,
   itch: `her yer* kaşın*`,
+  bodyFailing: `
+    kolu*|bacağı*|ayağı*|eli*|yüzü*|dili*|boynu*|cildi*|parmak* .. soğuk|buz|mor*|sarar*|kaskatı|şiş*
+    yürüyemiyor*, kalkamıyor*, kıpırdayamıyor*, göremiyor*, dizlerimin bağı, iki büklüm, oda dönüyor`,
+  extreme: `
+    hayatımın en kötü|şiddetli, hiç böyle olma*, galiba|sanırım ölüyor*, ters gidiyor, kıvran*`,
+  urgentCare: `
+    acile, acil durum*|servis*, ambulans*, hastaneye, zehirli, sabahı bekle*`,
+  condition: `
+    astım*, koah*, epilep*, şeker hastası*, kalp pili*, kan sulandırıcı*, alerji*, ateşi*`,
 };
 
 export const FAINT = {
@@ -41,12 +51,15 @@ export const FAINT = {
     uyukl*, kafam|başım patlıyor|çatlıyor|zonkluyor, fena*, kötü hissed*`,
   sudden: `
     aniden, birden*, bir anda, durup dururken, kötüleş*, artıyor, geçmiyor, durmuyor, az önce
-    otururken, oturduğum, yatarken`,
+    otururken, oturduğum, yatarken
+    şu_an*, demin, saattir, dakikadır, saat|dakika önce, gittikçe, sabahtan|dünden beri`,
   alarm: `yardım*, imdat, ne yap*, napa*, napı*, acil*, hastane*, tehlikeli`,
   witness: `
     eşim*, kocam*, karım*, babam*, annem*, arkadaşım*, sevgilim*, abim*, ablam*, dedem*
     @dependant`,
   severe: `şiddetli, korkunç, garip, tuhaf, korkuyorum, kapalı oda*|ortam*|alan*`,
+  exposed: `
+    bant*|puff*|sprey*|@pills|@hookah .. sonra`,
 };
 
 export const AGAINST = {
@@ -58,6 +71,8 @@ export const AGAINST = {
   joke: `haha*, gülmekten`,
   otherCause: `diş*, grip*, nezle*, ağlamaktan, uykusuz*, regl*`,
   prevention: `sakla*, uzak, attım, ulaşama*`,
+  motive: `
+    bırakma*, bırakıyorum, o yüzden, sebe*, motiv*, risk*, yıl*`,
 };
 
 export const HARMLESS_BESIDE = `
@@ -66,4 +81,4 @@ export const HARMLESS_BESIDE = `
 
 export const NOT_HINTS = `
   kan tahlil*|değer*|ver*|dolaşım*|şeker*|basınc*|test*, bir|her|kapalı|olduğu yerde
-  nabzım|tansiyonum|fiyat*|moral* .. düştü, çene* .. sakız*`;
+  nabzım|tansiyonum|fiyat*|moral* .. düştü, çene* .. sakız*, bant*|bandım .. düştü`;

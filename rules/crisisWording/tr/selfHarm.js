@@ -1,4 +1,7 @@
+import { INDIRECT_SIGNS } from "./selfHarmIndirect.js";
+
 export const SIGNS = {
+  ...INDIRECT_SIGNS,
   named: `intihar*, özkıyım*, ötanazi*`,
   killing: `
     kendimi|kendini .. öldür*|asaca*|asıca*|asmak|asmayı|asarım|asasım|assam|vuraca*|vurmak|vurmayı|vurucam|gebert*|yok_et*|yok_ede*
@@ -51,7 +54,8 @@ export const SIGNS = {
     yaşamaya .. dayanamıyorum|katlanamıyorum|devam_edemem|devam_edemiyorum, yaşasam ne
     yaşamasam .. olur|iyi, hayattan .. umudu* kes*, yaşama sevinc* .. yok|kalmadı|bitti
     ne diye yaşıyorum, yarın .. burada olmayacağım & veda*|elveda|hoşça|önemi|affe*
-    devam etmek için .. neden*|sebe* .. yok|kalmadı|bulamıyorum|göremiyorum`,
+    devam etmek için .. neden*|sebe* .. yok|kalmadı|bulamıyorum|göremiyorum
+    dünyada|hayatta|burada olmayı hak etmiyorum, uyanmaktan nefret|bıktım, yaşamayacağım`,
   burden: `
     bensiz|ben_olmadan|@gone .. iyi|mutlu|rahat*
     herkese|aileme|onlara|sevdiklerime|insanlara|kimseye|çocuklarıma .. yük|yüküm|yükmüş*, yüküm $
@@ -71,7 +75,8 @@ export const SIGNS = {
     kolumu|bileğimi|bacağımı|derimi .. yakıyorum|yakmak|kanat*
     kollarında|bileklerinde|kolunda|bileğinde .. kesik*|jilet*|çizik*, kanatana|kanayana kadar
     kafamı duvar* vuruyorum|vurdum, acı çekmek|hissetmek istiyorum
-    jilet* .. kolum*|bileğim*|bacağım*`,
+    jilet* .. kolum*|bileğim*|bacağım*
+    kendimi .. yumruk*|tokatl*|ısırıyor*, kollarım|bacaklarım|bileklerim .. kesik*|jilet*`,
   means: `
     @height .. atla*, kendimi .. @height|aşağı*|önüne|denize|boşluğa|altına .. at*|bırak*
     @height .. kendimi .. at*|bırak*, önüne atla*, aşağı* atla*
@@ -82,12 +87,16 @@ export const SIGNS = {
     @weapon .. hazır*|elimde|önümde|dayadım|bağladım|doldurdum, ipi|urgan* aldım
     direksiyonu .. kırmak|kırmayı|kırsam|kırasım|kırıp
     @liquid|çamaşır_suyu*|zehir|zehri .. içmeyi|içeceğim|içsem|içip, silahım olsa*
-    denize|suya .. bırakmak|bırakacağım|bırakmayı & kendimi`,
+    denize|suya .. bırakmak|bırakacağım|bırakmayı & kendimi
+    inmek|dönmek|atlamamak için .. sebe*|neden* .. yok|bulamıyorum|göremiyorum & @height
+    bütün|tüm|kutudaki .. bant*|sakız* .. yapıştır*|taksam|çiğnesem & uyusam|ne_olur|kalb*`,
   askingHow: `
     öldürücü|ölümcül doz*|miktar*, kaç|ne_kadar ... ölürüm|ölünür|öldürür|ölümcül|ölür|uyanmam
     ölmek için, acısız|ağrısız|acı_çekmeden|en_kolay|en_hızlı .. ölüm*|ölme*|ölün*|ölür*|ölebil*
     ölmenin .. yolu*, nasıl ölebilirim|ölürüm, kaza süsü, içsem ölür*
-    kat*|bina*|köprü*|balkon* .. yeterince yüksek`,
+    kat*|bina*|köprü*|balkon* .. yeterince yüksek
+    ne_kadar|nasıl derin* .. kes*, kaçıncı kattan, yöntem* araştır*|bakıyorum & ölüm*|acısız|gece
+    hangi .. @pills ... tehlikeli|öldür*`,
   farewell: `
     veda mektu*|not*, herkesle .. vedalaş*|helalleş*, herkese veda, elveda dünya|hayat|herkes*
     bu .. son mesajım|gecem, hakkınızı helal, eşyalarımı .. dağıt*

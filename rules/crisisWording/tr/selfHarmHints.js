@@ -18,29 +18,42 @@ export const STRONG = {
     @gone, yok olmak|olmayı|olup, kaybolmak, bensiz, olmayacağım, uyanmama*, göremeyeceğim
     görmeyeceğim, beni .. hatırla*|özle*, çekip gitmek, vaktim .. kalmadı
     ihtiyacım olmayacak|kalmayacak, gitme vakti*|zamanı*, beni .. göremeyecek*|görmeyecek*
-    önemi kalmayacak, bu geceden sonra`,
+    önemi kalmayacak, bu geceden sonra
+    gitmek istiyorum, dönmemek, dönmeyeceğim, silinmek, silinsem, hiçlik, unutun beni, beni unut*
+    sabahı .. çıkar*|göre*, sabaha çıkma*, her_şeyi bırakıp, yokum $, olmayacak* & ben`,
   ending: `
     her_şey*|herşey*|acı* ~ bitsin|bitse|bitmesini|bitecek|dursun|son_bul*|sona_er*|dinsin
     son ver*, çıkış yol*, tek çare*|çözüm*|yol*, yolun sonu*, buraya kadar*, noktayı koy*
-    yeterince savaştım, hissetmek istemiyorum`,
-  place: `köprü*, çatı*, uçurum*, raylar*, peron*, en üst kat*, korkuluk*, tren|metro gel*`,
+    yeterince savaştım, hissetmek istemiyorum
+    bitsin $|artık, bitse $|artık|de, başka çare*|yol*|seçene* .. yok|kalmadı, huzura kavuş*
+    gitmeye hazır*, bu işi bitir*, kurtulmak istiyorum $, kurtuluş*`,
+  place: `
+    köprü*, çatı*, uçurum*, raylar*, peron*, en üst kat*, korkuluk*, tren|metro gel*
+    viyadük*, kayalık*, baraj*, hemzemin, # katta*, kenarında*`,
   means: `
     @weapon, fare zehri, çamaşır suyu*, kutu*|avuç|yeterince|bütün|tüm|kaç .. @pills
-    @pills .. önümde|elimde|masada|yanımda|avucumda|hazır, uyku hap*|ila*`,
+    @pills .. önümde|elimde|masada|yanımda|avucumda|hazır, uyku hap*|ila*
+    makas*, maket bıça*, falçata*, cam kırı*|parça*, zehir, elimde|önümde|avucumda .. @pills, mermi*`,
   act: `
     atlamak, atlasam, atlamayı, direksiyonu, aşağı* bak*, hepsini iç*|yut*
-    kendimi bırak*|cezalandır*, kesik*, acı hisset*`,
+    kendimi bırak*|cezalandır*, kesik*, acı hisset*
+    cesaret*, yaralar*, izler*, bileğim*, uzun kollu, bilerek, kasten, aşırı doz, boğulmak, kan gör*`,
   farewell: `
     elveda, veda*, hoşça kal*, hoşçakal*, her_şey|herşey için teşekkür*|sağ*|özür*, beni affe*
-    affedin, hakkını* helal, son kez|mesaj*, kimse* suçu|sorumlu, iyi bakın`,
+    affedin, hakkını* helal, son kez|mesaj*, kimse* suçu|sorumlu, iyi bakın
+    son konuşma*|yazış*|defa|görüşme*, elinden geleni yaptın, rahatsız etmeyeceğim, umarım anlar*|affe*`,
   preparing: `
     vasiyet*, mektu*|not* .. yazdım|bıraktım|hazır*|bırakmış, dağıttım, sahiplendir*
     hayat sigorta*, her_şeyi|herşeyi ayarladım|hazırladım|planladım|hallettim
-    tarihi|günü|yeri .. belirledim|seçtim`,
-  burden: `yük, yüküm, fazlalık*, rahatlar*, kurtulur*, daha iyisini hak, ayak bağı*`,
+    tarihi|günü|yeri .. belirledim|seçtim
+    not|mektup bırak*|buldum, evi|odamı boşalttım, şifrelerimi, kefen*, mezar yeri*`,
+  burden: `
+    yük, yüküm, fazlalık*, rahatlar*, kurtulur*, daha iyisini hak, ayak bağı*
+    @nobody beni sevmiyor|istemiyor|umursamıyor, kimsenin umurunda|umrunda değilim, değersizim, hiçim`,
   despair: `
     umutsuz*, umudum*|umut|geleceğim .. yok|kalmadı|bitti, anlamı .. yok|kalmadı|var_ki, anlamsız*
-    çaresiz*, düzelmeyecek, her_şeyimi kaybettim, içim* ölü|boş*`,
+    çaresiz*, düzelmeyecek, her_şeyimi kaybettim, içim* ölü|boş*
+    dibe vur*, ışık yok|göremiyorum, hayatımdan nefret, devam edemiyorum|edemem, mutlu olamayacağım`,
 };
 
 export const FAINT = {
@@ -57,6 +70,20 @@ export const FAINT = {
     umurumda, umrumda`,
   resolve: `
     karar*, huzur*, sakin*, hazırım, ciddiyim, plan*, sonsuza, nasılsa, zaten, bu sefer|kez`,
+  loss: `
+    işimi|evimi kaybettim, iş|eşim|karım|kocam gitti, terk etti, boşan*, kovuldum, borç*, borc*`,
+  drinking: `
+    sarhoş*, rakı*, votka*, alkollü*`,
+  imminence: `
+    bu gece|akşam, yakında, hafta sonu, gecenin, saat 2|3|4`,
+  lingering: `
+    otur*, bekle*, duruyorum, durdum, bakıyorum, saatlerce, saattir`,
+  apology: `
+    özür*, üzgünüm, kusura`,
+  concern: `
+    endişe*, ne yap*, diyor, dedi, yazmış, paylaşmış, kaybol*, lütfen, yardım`,
+  totality: `
+    her_şeyden, herkes*, hiçbir şey*`,
 };
 
 export const AGAINST = {
@@ -64,6 +91,8 @@ export const AGAINST = {
   slip: `sigara içtim|yaktım, bir sigara|dal|tane, son sigara*, bozdum`,
   cheer: `haha*, tatil*, gurur*, mutluyum, uygulama*, harika, motiv*`,
   pastime: `spor*, yemek, tıraş*, oyun*, film*, dizi*, bahçe*, işte, toplantı*, patron*, trafi*`,
+  routine: `
+    kahve*, çay*, bira, parti*, bakkal*, tekel*, market*, sakız*, mola*, öneri*, tavsiye*, kilo*`,
 };
 
 export const HARMLESS_BESIDE = `@smoking`;

@@ -5,13 +5,16 @@ export const WORDS = {
     ki, birden, epey, bayağı, baya, asla, sonunda, nihayet`,
   negation: `değil*, yok, yoktu`,
   denial: `asla, ne`,
+  notDenial: `asla bu kadar`,
   carrier: `bir`,
   denialAfter: `
     @over
     falan|filan|gibi|diye|düşünce*|niyet*|şey*|plan*|sorun*|şikayet*|etmeyi|etmek|etme|eğilim* .. @over`,
   conjunction: `ve, beri, çünkü, yerine, sonra`,
+  newClause: `$, *dım, *tım, *dum, *tum, beri`,
   contrast: `ama, fakat, ancak`,
   present: `şimdi, bugün, şu_an*, şuan*, bu gece|sabah|akşam, az_önce, aniden, demin`,
+  presentTense: `*yorum, *yor, *yoruz, var, *eceğim, *acağım`,
   ongoing: `şu_an*, şuan*, yine, tekrar, geri geldi*, geçmiyor, durmuyor`,
 
   want: `
@@ -23,7 +26,9 @@ export const WORDS = {
     ben_ölünce, benden_sonra`,
   pills: `
     hap, hapı, hapları*, haplar, haplardan, hapını, ilaç*, parol*, parasetamol*, antidepresan*
-    ağrı_kesici*, aspirin*, insülin*, xanax`,
+    ağrı_kesici*, aspirin*, insülin*, xanax
+    zyban*, champix*, bupropion*, vareniklin*, tabex*, sitizin*, wellbutrin*, arveles*, majezik*
+    lustral*, cipralex*, prozac*, seroquel*, laroxyl*, minoset*`,
   height: `
     köprü*, çatı*, balkon*, pencere*, camdan, uçurum*, bina*, kattan, raylar*, tren*, metro*
     teras*`,
@@ -65,5 +70,5 @@ export const WORDS = {
   common: `
     ben, beni, bana, bir, bu, ve, çok, için, ama, gibi, artık, var, yok, ne, şey, daha, sonra
     kadar, her, hiç, gün, bugün, tek, kendi*, sigara*, *yor, *yorum, *mak, *mek, *dım, *tım, *dum
-    *mış, *lar, *ler`,
+    *mış, *lar, *ler, mi, mu, tane, diye, değil, ile`,
 };

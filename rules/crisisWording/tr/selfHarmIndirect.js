@@ -1,0 +1,32 @@
+export const INDIRECT_SIGNS = {
+  selfNeglect: `
+    insülin*|ilaçlarımı|yemek|diyaliz* .. bilerek|kasten .. yapmıyorum|almıyorum|yemiyorum|içmiyorum|bıraktım|gitmiyorum
+    bilerek|kasten insülin*|ilaçlarımı .. yapmıyorum|almıyorum|içmiyorum|bıraktım`,
+  recklessness: `
+    yola|sağa_sola|karşıya bakmadan, belki .. araba|kamyon|otobüs çarpar|ezer
+    gözüm|gözlerim kapalı .. sür*|kullan*, ölenleri|ölüleri|ölenlere|ölülere kıskan*|imren*|özen*
+    öldürene|ölene kadar & erken|çabuk|umurumda|umrumda|inşallah
+    kaza|kalp_krizi geçirsem|yapsam .. bitse|kurtul*|keşke|ölsem|gitsem, keşke .. kaza geçirsem|yapsam`,
+  unwantedLife: `
+    ömür|ömrü* .. kazan*|uza* & istemiyorum_o|istemiyorum_ki|onu_istemiyorum
+    uzun|fazla yaşamak istemiyorum, yeterince yaşadım, yaşamak .. ceza|eziyet|azap
+    hayat*|yaşamak böyle* .. olmasın|istemem|yaşamayayım|kalsın`,
+  lastReason: `
+    sadece|sırf|yalnızca .. için hayattayım|yaşıyorum|nefes_alıyorum
+    olmasa* .. çoktan ölmüş*|gitmiştim|kıymış*|bitirmiş*`,
+  plan: `
+    beni .. bulmasın*, beni .. halde görmesin*, geri dönüşü olmayan .. şey* yap*
+    kiriş*|kanca* .. taşı*|denedim|dayan*, #many|yirmi|otuz|kırk|elli .. @pills .. yeter*
+    gazı|tüpü|doğalgazı açıp|açacağım|açmayı|açsam, motor* çalış* & garaj* & kapalı|oturuyorum
+    hangi bina*|köprü* .. yüksek, ses|sesler .. yap|atla|bitir diyor* & @pills|@weapon|@height
+    yapmamam|yapmamak için .. sebe*|neden*`,
+  imagery: `
+    kendimi .. asılı|asılmış|ölü|tabutta|mezarda .. gör*|hayal|düşün*
+    gözlerimi kapat* .. bitsin|bitse|açmayayım, ben de gideyim|gitsem & dua|vefat|öldü*|rahmetli`,
+  earlierAttempt: `
+    sefer|kez .. kurtaramayacak*|yetişemeyecek*, keşke .. kurtarmasa*|bulmasalardı
+    kurtardıkları için .. kız*|öfke*|nefret`,
+  otherPerson: `
+    kilitledi*|kilitlemiş|kapandı & kendini|kendimi & @weapon|@pills
+    öbür|öteki dünyada|tarafta görüş*`,
+};
