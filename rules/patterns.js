@@ -5,6 +5,7 @@ export const CRAVINGS_FOR_A_PATTERN = 8;
 export const RECENT_CRAVINGS = 60;
 
 const DAYS_FOR_A_PATTERN = 3;
+const MIN_Z_SCORE = 4;
 const SAME_CRAVING_MS = 15 * MINUTE_MS;
 const WAKING_HOURS = 16;
 
@@ -49,7 +50,7 @@ export function tallyHours(cravings) {
 
   return {
     counts: hours.map(({ length }) => length),
-    peak: standsOut(pairs[first], cravings.length, 2 / WAKING_HOURS) ? busier : null,
+    peak: isSignificant(pairs[first], cravings.length, 2 / WAKING_HOURS) ? busier : null,
   };
 }
 
@@ -60,7 +61,7 @@ export function tallyTriggers(cravings) {
     (first, second) => second.length - first.length,
   );
   const [top, next] = groups;
-  const leads = top.length > next.length && standsOut(top, named.length, 1 / TRIGGERS.length);
+  const leads = top.length > next.length && isSignificant(top, named.length, 1 / TRIGGERS.length);
 
   return {
     counts: groups
@@ -70,12 +71,17 @@ export function tallyTriggers(cravings) {
   };
 }
 
-/** Three standard deviations above what `chance` would give, and more than one hard day or two. */
-function standsOut(group, total, chance) {
+/**
+ * True if `group` spans several days and is well above the binomial mean for `totalCount` trials at
+ * `probability`. MIN_Z_SCORE is high because `group` is the largest of many candidates.
+ */
+function isSignificant(group, totalCount, probability) {
   const days = new Set(group.map(({ at }) => new Date(at).setHours(0, 0, 0, 0)));
+  const expectedCount = totalCount * probability;
+  const standardDeviation = Math.sqrt(expectedCount * (1 - probability));
   return (
-    total >= CRAVINGS_FOR_A_PATTERN &&
+    totalCount >= CRAVINGS_FOR_A_PATTERN &&
     days.size >= DAYS_FOR_A_PATTERN &&
-    group.length >= total * chance + 3 * Math.sqrt(total * chance * (1 - chance))
+    group.length >= expectedCount + MIN_Z_SCORE * standardDeviation
   );
 }
