@@ -17,8 +17,8 @@ export default function RitualScreen() {
       <Commitment {...commitment} />
       <CheckIn {...checkIn} />
       {hardDay ? <HardDayNotice /> : null}
-      <LessonLinks {...lessons} />
       {reminderOffer ? <ReminderOffer {...reminderOffer} /> : null}
+      <LessonLinks {...lessons} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 export const reminders = {
-  title: "Notifications",
+  // The soft hyphen is the line break at large text sizes.
+  title: "Notifi\u00ADcations",
   subtitle: "Few and discreet. They never say what you are stopping.",
   channel: "Reminders",
   paused: "These are paused until you have a subscription and a quit date.",
