@@ -3,19 +3,21 @@ import { shareAsync } from "expo-sharing";
 
 export const sharing = { discardCopies, shareJson };
 
-// The file outlasts the share sheet, because on Android the chosen app may read it later.
+// The file is not deleted when shareAsync resolves: on Android the target app may read it later.
 async function shareJson(fileName, text) {
   await discardCopies();
-  sharedFolder().create();
-  const file = new File(sharedFolder(), fileName);
+  const directory = getExportDirectory();
+  directory.create();
+  const file = new File(directory, fileName);
   file.write(text);
   await shareAsync(file.uri, { mimeType: "application/json", UTI: "public.json" });
 }
 
 async function discardCopies() {
-  if (sharedFolder().exists) sharedFolder().delete();
+  const directory = getExportDirectory();
+  if (directory.exists) directory.delete();
 }
 
-function sharedFolder() {
+function getExportDirectory() {
   return new Directory(Paths.cache, "shared");
 }
