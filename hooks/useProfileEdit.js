@@ -1,10 +1,8 @@
-import { useNavigation } from "expo-router";
-import { usePreventRemove } from "expo-router/react-navigation";
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { commit } from "../state/outbox";
 import { readSynced } from "../state/synced";
-import { goBack } from "../utils/navigation";
 import { useAction } from "./useAction";
+import { useLeaveGuard } from "./useLeaveGuard";
 
 /** The profile at mount, so that a sync never changes a field that is being edited. */
 export function useInitialProfile() {
@@ -16,33 +14,22 @@ export function useInitialProfile() {
  * confirmation before the screen closes with unsaved changes.
  */
 export function useProfileEdit(profile, values, validate) {
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState(null);
-  const saved = useRef(false);
+  const [confirmingDiscard, setConfirmingDiscard] = useState(false);
   const changes = Object.entries(values).filter(
     ([field, value]) => JSON.stringify(value) !== JSON.stringify(profile[field]),
   );
-
-  usePreventRemove(changes.length > 0, ({ data }) =>
-    saved.current ? navigation.dispatch(data.action) : setBlockedAction(data.action),
-  );
+  const leaveScreen = useLeaveGuard(changes.length > 0, () => setConfirmingDiscard(true));
 
   const save = useAction(async () => {
-    if (saved.current || !validate()) return;
+    if (!validate()) return;
     if (changes.length > 0) await commit("saveProfile", Object.fromEntries(changes));
-    saved.current = true;
-    goBack();
+    leaveScreen();
   });
 
   const discard = useAction(() => {
-    setBlockedAction(null);
-    navigation.dispatch(blockedAction);
+    setConfirmingDiscard(false);
+    leaveScreen();
   });
 
-  return {
-    cancelDiscard: () => setBlockedAction(null),
-    confirmingDiscard: blockedAction !== null,
-    discard,
-    save,
-  };
+  return { cancelDiscard: () => setConfirmingDiscard(false), confirmingDiscard, discard, save };
 }

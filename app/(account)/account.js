@@ -1,12 +1,7 @@
-import { Redirect } from "expo-router";
-import { SettingsPage } from "../../../components/settings";
-import { STAGE_HOMES } from "../../../constants/stages";
-import { useSettings } from "../../../hooks/useSettings";
-import { useStageHome } from "../../../hooks/useStageHome";
+import { SettingsPage } from "../../components/settings";
+import { useSettings } from "../../hooks/useSettings";
 
-// Settings for a user without tabs. It shares the tab's path, so a member is redirected there.
-export default function SettingsWithoutTabs() {
-  const settings = useSettings();
-  const hasTabs = useStageHome() === STAGE_HOMES.member;
-  return hasTabs ? <Redirect href="/(tabs)/settings" /> : <SettingsPage settings={settings} />;
+/** Settings for a user who has no tabs yet: unpaid, or still setting up. */
+export default function AccountScreen() {
+  return <SettingsPage settings={useSettings()} />;
 }

@@ -14,7 +14,7 @@ export function Doorways() {
         <IconButton
           icon={Settings}
           label={t("common.settings")}
-          onPress={() => router.navigate("/(account)/settings")}
+          onPress={() => router.navigate("/account")}
         />
       </Inline>
     </Inline>
