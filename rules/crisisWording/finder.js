@@ -4,18 +4,19 @@ import { FULL_STOP, PAUSE } from "./wordIndex.js";
 
 // Every reach is a fixed number of words, which keeps the time linear in the text.
 const REACH = { fillers: 3, longGap: 12, shortGap: 5, together: 30 };
-const NOWHERE = new Map();
+const NO_MATCHES = new Map();
 
 /**
  * Returns `find(phrase)`, which maps each position where the phrase starts to the positions just
- * past its possible ends. Words at `hidden` positions match nothing.
+ * past its possible ends. Words at `maskedPositions` match nothing.
  */
-export function createFinder(index, classes, hidden = new Set()) {
-  const found = new Map();
+export function createFinder({ canMatch, classes, index, maskedPositions = new Set() }) {
+  const cache = new Map();
 
   function find(source) {
-    if (!found.has(source)) found.set(source, search(parsePhrase(source)));
-    return found.get(source);
+    if (!canMatch(source)) return NO_MATCHES;
+    if (!cache.has(source)) cache.set(source, search(parsePhrase(source)));
+    return cache.get(source);
   }
 
   function search(phrase) {
@@ -31,11 +32,12 @@ export function createFinder(index, classes, hidden = new Set()) {
   }
 
   function findAny({ keys, parts }) {
-    let matches = NOWHERE;
+    let matches = NO_MATCHES;
     for (const key of keys) {
       if (!index.keys.has(key)) continue;
       for (const start of index.keys.get(key)) {
-        if (!hidden.has(start) || key.startsWith(PAUSE)) matches = add(matches, start, [start + 1]);
+        if (!maskedPositions.has(start) || key.startsWith(PAUSE))
+          matches = add(matches, start, [start + 1]);
       }
     }
     for (const part of parts) {
@@ -46,36 +48,43 @@ export function createFinder(index, classes, hidden = new Set()) {
 
   function findSequence(steps) {
     if (steps.some(({ role, source }) => role === "required" && find(source).size === 0)) {
-      return NOWHERE;
+      return NO_MATCHES;
     }
     const [first, ...rest] = steps;
-    let matches = NOWHERE;
+    let matches = NO_MATCHES;
     find(first.source).forEach((ends, start) => {
-      matches = add(matches, start, rest.reduce(advance, ends));
+      matches = add(matches, start, rest.reduce(advancePositions, ends));
     });
     return matches;
   }
 
-  function advance(positions, step) {
-    return positions.reduce((reached, position) => unite(reached, take(step, position)), []);
+  function advancePositions(positions, step) {
+    return positions.reduce(
+      (reached, position) => mergePositions(reached, matchStep(step, position)),
+      [],
+    );
   }
 
-  function take({ role, source }, position) {
-    if (role === "longGap") return walk(position, REACH.longGap, (at) => !find(FULL_STOP).has(at));
+  function matchStep({ role, source }, position) {
+    if (role === "longGap")
+      return listReachablePositions(position, REACH.longGap, (at) => !find(FULL_STOP).has(at));
     if (role === "shortGap") {
       const stops = find(`${PAUSE}|@negation|@contrast`);
-      return walk(position, REACH.shortGap, (at) => !stops.has(at));
+      return listReachablePositions(position, REACH.shortGap, (at) => !stops.has(at));
     }
-    const starts = walk(position, REACH.fillers, (at) => find("@filler").has(at));
-    const ends = starts.reduce((all, start) => unite(all, find(source).get(start) ?? []), []);
+    const starts = listReachablePositions(position, REACH.fillers, (at) => find("@filler").has(at));
+    const ends = starts.reduce(
+      (all, start) => mergePositions(all, find(source).get(start) ?? []),
+      [],
+    );
     if (role === "absent") return ends.length === 0 ? [position] : [];
     return role === "optional" ? [position, ...ends] : ends;
   }
 
   function findTogether(parts) {
-    if (parts.some((part) => find(part).size === 0)) return NOWHERE;
+    if (parts.some((part) => find(part).size === 0)) return NO_MATCHES;
     const [first, ...others] = parts;
-    let matches = NOWHERE;
+    let matches = NO_MATCHES;
     find(first).forEach((ends, start) => {
       if (others.every((other) => isAffirmedNear(other, start)))
         matches = add(matches, start, ends);
@@ -99,7 +108,7 @@ export function listMatches(find, phrases) {
   return Array.from(find(phrases), ([start, ends]) => ({ end: Math.max(...ends), start }));
 }
 
-function walk(from, reach, canPass) {
+function listReachablePositions(from, reach, canPass) {
   const positions = [from];
   for (let at = from; at < from + reach && canPass(at); at += 1) positions.push(at + 1);
   return positions;
@@ -108,11 +117,11 @@ function walk(from, reach, canPass) {
 // Most phrases match nowhere, so a map is made only for the first match.
 function add(matches, start, ends) {
   if (ends.length === 0) return matches;
-  const own = matches === NOWHERE ? new Map() : matches;
-  return own.set(start, unite(own.get(start) ?? [], ends));
+  const own = matches === NO_MATCHES ? new Map() : matches;
+  return own.set(start, mergePositions(own.get(start) ?? [], ends));
 }
 
-function unite(positions, more) {
+function mergePositions(positions, more) {
   if (positions.length === 0) return more;
   return positions.concat(more.filter((position) => !positions.includes(position)));
 }

@@ -1,11 +1,12 @@
 import { createFinder, listMatches } from "./finder.js";
 import { LANGUAGES } from "./languages.js";
+import { createPrefilter } from "./prefilter.js";
 import { indexWords } from "./wordIndex.js";
 
 /** For each language, a finder that passes over its idioms, and whether the text seems to be in it. */
 export function readAsEachLanguage(text) {
   const index = indexWords(text);
-  const readings = LANGUAGES.map((language) => readAs(language, index));
+  const readings = LANGUAGES.map((language) => createReading(language, index));
   const most = Math.max(...readings.map(({ commonWords }) => commonWords));
   return readings.map(({ commonWords, find, language }) => ({
     find,
@@ -14,18 +15,19 @@ export function readAsEachLanguage(text) {
   }));
 }
 
-// An idiom hides only its own words, so the rest of its sentence is still read.
-function readAs(language, index) {
-  const find = createFinder(index, language.words);
-  const hidden = new Set();
+// An idiom masks only its own words, so the rest of its sentence is still matched.
+function createReading(language, index) {
+  const options = { canMatch: createPrefilter(language, index), classes: language.words, index };
+  const find = createFinder(options);
+  const maskedPositions = new Set();
   for (const phrases of Object.values(language.idioms)) {
     for (const { end, start } of listMatches(find, phrases)) {
-      for (let position = start; position < end; position += 1) hidden.add(position);
+      for (let position = start; position < end; position += 1) maskedPositions.add(position);
     }
   }
   return {
     commonWords: find("@common").size,
-    find: hidden.size === 0 ? find : createFinder(index, language.words, hidden),
+    find: maskedPositions.size === 0 ? find : createFinder({ ...options, maskedPositions }),
     language,
   };
 }
