@@ -8,6 +8,7 @@ const LONG_WORD = 7;
 
 const NUMBER_RANGES = [
   { from: 8, name: "#many", to: 999 },
+  { from: 20, name: "#slowpulse", to: 42 },
   { from: 50, name: "#lowoxygen", to: 91 },
   { from: 135, name: "#fastpulse", to: 260 },
   { from: 180, name: "#highpressure", to: 300 },

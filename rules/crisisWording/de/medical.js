@@ -16,7 +16,7 @@ export const SIGNS = {
     anzeichen|symptome .. *infarkt|schlaganfall & habe|hat, $ *infarkt|schlaganfall $
     @pain ... @chest, sodbrennen & schwitz*|*schweiß* & arm|arme|kiefer|luft|rücken
     gürtel|band|schraubstock|ring um .. rippen|@chest, blutdruck .. #highpressure
-    reißende* *schmerz*`,
+    reißende* *schmerz*, *puls ist|liegt|bei|nur|von .. #slowpulse`,
   breathing: `
     keine|kaum|schlecht|schwer|nicht_genug|nicht_richtig luft, luft bleibt .. weg, atemnot
     luftnot, atemstillstand, ersticke, erstickt, zu|am ersticken
@@ -31,7 +31,9 @@ export const SIGNS = {
     *atmung .. ausgesetzt|setzt_aus, aufgehört zu atmen, sauerstoff*|sättigung .. #lowoxygen
     atemprobleme, atembeschwerden, nicht .. durchatmen & plötzlich|schmerz*
     nur|kaum|keinen .. wörter|worte|satz|sätze ... luft|atem*, nur .. im sitzen schlafen & luft|ersticke*
-    asthma*|copd .. schlimm*|schlecht*|heftig* & *spray|gesprüht|heute|gerade|hilfe`,
+    asthma*|copd .. schlimm*|schlecht*|heftig* & *spray|gesprüht|heute|gerade|hilfe
+    lunge .. brennt|sticht|feuer & nicht_liegen|luft|fieber|plötzlich
+    keinen satz & atmen|luft|pfeif*`,
   stroke: `
     mundwinkel|gesicht*|mund ~ hängt|hängend*|schief|gelähmt
     @limb ~ taub|gelähmt|taubheit*|lähmung*|kein_gefühl, halbseitig*
@@ -41,7 +43,8 @@ export const SIGNS = {
     einem|linken|rechten auge .. nichts|blind, schlimmste*|stärkste* kopfschmerz*
     kopfschmerz* .. wie noch nie, worte|wörter .. nicht .. raus|heraus
     keine kraft .. im|in .. @limb, kein gefühl .. @limb, lächeln .. schief
-    spüre|fühle .. fuß|hand|finger|zunge nicht`,
+    spüre|fühle .. fuß|hand|finger|zunge nicht
+    hand|arm|bein .. nicht mehr benutzen|gebrauchen|bewegen, kann nicht mehr sprechen @end`,
   collapse: `
     ohnmächtig, in ohnmacht, bewusstlos*, bewusstsein verloren, umgekippt, zusammengebrochen
     zusammengeklappt, zusammengesackt, kollabiert, kippe|kipp|falle gleich um
@@ -53,7 +56,9 @@ export const SIGNS = {
     wird nicht .. wach, kommt nicht .. zu sich, gleich .. umkipp*|umzukippen|umfalle*
     hat|hatte|habe .. einen anfall & zuck*|zyban|bupropion|boden|epilep*|zunge
     auf dem *boden .. aufgewacht|zu_mir
-    zunge gebissen & aufgewacht|*boden|fliesen|eingenässt|erinner*, macht|öffnet die augen nicht`,
+    zunge gebissen & aufgewacht|*boden|fliesen|eingenässt|erinner*, macht|öffnet die augen nicht
+    verlier* .. bewusstsein, nicht mehr? bei bewusstsein|sich|sinnen
+    verdreht die augen & steif|zuck*|boden|reagiert`,
   bleeding: `
     blut ~ *hustet|huste*|*spuckt|spuck*|@vomiting|auswurf|schleim, bluthusten
     blutig* auswurf|schleim|husten, huste*|gehustet & blut_im|blut_dabei|blut_mit
@@ -61,7 +66,8 @@ export const SIGNS = {
     hört .. nicht .. auf zu bluten, blute|blutet stark, starke blutung*
     schwanger & blutung*|blute, huste*|gehustet|hustenanfall ... blut
     schwanger & blut|starke_krämpfe|wehen|bewegt_sich_nicht
-    spüre|merke .. baby|kind .. nicht|kaum, keine kindsbewegung*`,
+    spüre|merke .. baby|kind .. nicht|kaum, keine kindsbewegung*
+    nasenbluten|blutet|blute & stunde*|marcumar|blutverdünner|eliquis|xarelto`,
   allergy: `
     hals|zunge|lippe*|gesicht|rachen|kehle ~ schwillt|schwellen|*geschwollen
     hals|kehle schnürt|geht|zieht|macht .. zu @end, anaphyla*, allergische* schock|reaktion
@@ -87,7 +93,8 @@ export const SIGNS = {
     zu_viele|zwei|drei|vier|fünf|mehrere|2|3|4|5 *pflaster & @poisoned|zitter*
     zu_viel*|zuviel*|ganze|#many|kette .. nikotin*|*kaugummi*|gedampft|snus|pouches|gevaped|elfbar*|vape|pod|pods & @poisoned
     *pflaster & geraucht|gedampft & @vomiting|herzrasen|herz_rast|dreht_sich|kotzübel
-    alle @pills .. auf_einmal|geschluckt, ganze packung|schachtel|dose .. geschluckt|genommen`,
+    alle @pills .. auf_einmal|geschluckt, ganze packung|schachtel|dose .. geschluckt|genommen
+    nicht aufhören|auf .. @vomiting & @nicotine`,
   fumes: `
     @poisoned|kopfschmerz*|kopfweh|schläfrig & @hookah|kohlenmonoxid*, co melder|warner
     kohlenmonoxidmelder

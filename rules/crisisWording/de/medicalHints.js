@@ -16,7 +16,7 @@ export const GRAVE = {
 export const STRONG = {
   breath: `
     kurzatmig*, außer atem, pfeift, keuch*, japs*, atmung|atem .. komisch|flach|schwer|schnell
-    rassel*, lunge, atmung`,
+    rassel*, lunge, atmung, pfeife beim, keinen satz`,
   heart: `
     herz|puls .. komisch|rast|hämmert|springt|flattert|langsam|weh|verrückt, herzrasen
     herzstolpern, @chest .. komisch|seltsam, schulterblätter*, stent*, herzkrank*, nitrospray
@@ -72,12 +72,15 @@ export const FAINT = {
     stark*, heftig*, schlimm*, furchtbar*, komisch*, seltsam*, angst, geschlossen* fenster|raum`,
   exposed: `
     nach .. *pflaster|snus|dampfen|vape*|*spray|@pills|@hookah`,
+  autonomic: `
+    schwitz*, speichel*, *krämpfe, durchfall, schüttelfrost`,
 };
 
 export const AGAINST = {
   mild: `leicht, leichte*, bisschen, etwas`,
   recovering: `besser, stolz, toll, super, glücklich`,
-  withdrawal: `verlangen, schmacht, nervös, normal, *entzug*, schleim, stress*, will .. rauchen`,
+  withdrawal: `
+    verlangen, schmacht, nervös, normal, *entzug*, schleim, stress*, will .. rauchen, tag #`,
   effort: `sport, joggen, *treppe*, training, wenn ich`,
   joke: `lachen, haha*, lol`,
   otherCause: `zahn*, erkält*, heuschnupfen, geweint, geschlafen, magen_darm, periode`,

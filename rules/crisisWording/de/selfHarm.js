@@ -19,7 +19,10 @@ export const SIGNS = {
     mache|mach .. schluss mit allem|mir|dem_leben, mich .. um die ecke bringen
     mich .. aus der welt, mir .. den|einen strick, mir die kugel, mich .. vergiften @end
     hand an mich, mein leben .. vorbei|zu_ende|endet & will|wünsch*|soll
-    mich|sich .. umgebracht & fast|beinahe|hätte, psychische* krise|notfall, krisendienst`,
+    mich|sich .. umgebracht & fast|beinahe|hätte, psychische* krise|notfall, krisendienst
+    nimmt|nehme|nahm sich|mir .. das leben, bringe|bring|bringt ich|er|sie mich|sich .. um @end
+    erschieß|erhäng|ersteche|erstech|vergifte|ertränke mich, mich .. erstechen|abstechen|anzünden|ersticken_$
+    sollte|will|werde|möchte ich? es beenden @end`,
   wishToDie: `
     @want|lieber|gern|gerne .. sterben|tot_sein|krepieren|verrecken
     sterben will|möchte|wollen|zu_wollen, wunsch .. sterben, lass* mich sterben
@@ -44,7 +47,8 @@ export const SIGNS = {
     @want .. zu ihm|ihr & tot|gestorben|starb|himmel|grab
     @want .. ihm|ihr .. folgen & tot|gestorben|starb
     einschlafen|schlafen und @notAnyMore aufwach*|aufstehen|wach, todesgedanken, sterbewunsch
-    auf den tod ~ freue`,
+    auf den tod ~ freue
+    stell*|wünsch*|fantas* ... mich .. lkw|auto|bus|zug .. erwischt|überfährt|überrollt|erfasst`,
   notLiving: `
     @want|kann .. @notAnyMore leben|existieren|am_leben|auf_dieser_welt|auf_der_welt|da_sein|hier_sein
     @want|kann .. nicht mehr? weiterleben
@@ -75,7 +79,10 @@ export const SIGNS = {
     von dieser welt .. gehen|verschwinden|weg, gibt es mich .. nicht mehr
     des lebens .. müde|überdrüssig, nicht verdient $? zu leben|atmen|existieren
     nicht vor $? .. da|hier|am_leben zu sein|bleiben
-    nicht verdient $? .. welt|hier|da zu sein, hasse es $? .. aufzuwachen @end`,
+    nicht verdient $? .. welt|hier|da zu sein, hasse es $? .. aufzuwachen @end
+    fertig|durch $ mit dem leben, werde ich .. nicht mehr? erleben & gut|okay|egal|eh|sowieso
+    niemand* mehr .. problem|last, leben ist nichts für mich, will|möchte gehen|weg $? für immer
+    satt|leid|müde $? zu leben, gehöre unter die erde`,
   burden: `
     ohne mich ~ besser|glücklicher, bin|mich .. last|belastung|bürde|ballast|zumutung
     falle .. zur last, @nobody .. zur last, @nobody .. mich .. vermiss*
@@ -107,7 +114,9 @@ export const SIGNS = {
     schnitte|schnittwunden|narben an|auf ihren|seinen|ihrem|seinem|den arm*|unterarm*|bein*|handgelenk*
     tue|tu mir .. weh|was_an|etwas_an, mich ... wieder geschnitten|verbrannt
     rückfall|wieder & nicht_mit|nicht_das & oberschenkel|unterarm*|handgelenk*|arme
-    mir wieder|absichtlich|selbst wehgetan|weh_getan`,
+    mir wieder|absichtlich|selbst wehgetan|weh_getan
+    frische*|lauter|voller|überall schnitte*|schnittwunden|brandwunden
+    schneide|schneid|schneidet mir|sich .. arm|arme|haut|beine|oberschenkel`,
   means: `
     von|vom|aus .. @height .. spring*|stürzen|runterspringen|runterzuspringen
     springe|spring|stürze .. @height, @height & stehe|sitze & spring*|runter|loslassen
@@ -127,7 +136,9 @@ export const SIGNS = {
     wenn ich eine waffe hätte, ich springe .. gleich|jetzt|heute $
     @want|überlege|gedanke*|denke ... runterspringen|runterzuspringen|hinunterzuspringen
     vom|von_einem|von_nem .. überfahren .. werden|lassen
-    alle|ganze|sämtliche .. *pflaster|*kaugummis .. auf_einmal|gleichzeitig|klebe|aufklebe & passiert|schlaf*|herz|reich*`,
+    alle|ganze|sämtliche .. *pflaster|*kaugummis .. auf_einmal|gleichzeitig|klebe|aufklebe & passiert|schlaf*|herz|reich*
+    @pills & zähle|gezählt & jeden|nacht|abend|immer_wieder, kabel|gürtel|seil|strick .. stuhl|hocker|hals
+    nehme|nehm|schlucke|schluck alle|die_ganze* .. @pills|packung, fahre|fahr|rase gegen .. baum|pfeiler|brückenpfeiler`,
   askingHow: `
     tödliche dosis|menge
     wie_viel*|wieviel*|welche ... tödlich|um_zu_sterben|zum_sterben|stirbt|sterbe|nicht_mehr_auf*
@@ -140,7 +151,8 @@ export const SIGNS = {
     schmerzlos*|schmerzfrei*|sanfte* weg|art|methode*|möglichkeit $? .. gehen|einzuschlafen|beenden
     wie tief .. schneiden|ritzen, wie hoch .. springen|brücke|stock*
     welche* .. @pills ... gefährlich* ... auf_einmal|zusammen|überdos*
-    nach methoden|wegen gesucht|gegoogelt @end, methoden gegoogelt|recherchiert`,
+    nach methoden|wegen gesucht|gegoogelt @end, methoden gegoogelt|recherchiert
+    wie_viel*|wieviel* ... damit .. vorbei|aus_ist|herz|nicht_mehr & @liquid|@pills`,
   farewell: `
     abschiedsbrief*, von allen .. verabschiedet, lebt wohl, lebewohl, meine letzte nachricht|nacht
     wenn ihr das lest, sachen|alles|besitz .. verschenkt & brauche|abschied*|testament|brief*|bald
@@ -152,7 +164,8 @@ export const SIGNS = {
     gefahr für mich|sich, traue mir .. nicht & @pills|@weapon|@height|gedanken
     angst ... dummheit*|was_dummes|etwas_dummes .. mach*|tue|tut|tun
     angst ... was ich .. tue|tun_könnte|mache & allein*|mir|nacht, nicht sicher .. allein* mit mir
-    angst vor meinen .. gedanken`,
+    angst vor meinen .. gedanken
+    nicht versprechen|garantieren $? dass ich .. da_bin|lebe|sicher_bin`,
 };
 
 export const EXCUSES_BEFORE = `@longAgo`;

@@ -30,7 +30,7 @@ export const STRONG = {
     nicht mehr kämpfen, nichts mehr fühlen|spüren
     soll .. aufhören|vorbei_sein|enden, keine andere wahl|möglichkeit|lösung, einzige lösung
     endlich ruhe|frieden, das wars, war es das, bereit zu gehen, mache|mach ich? schluss, endstation
-    schlussstrich, erlös*`,
+    schlussstrich, erlös*, dass es aufhört|endet|vorbei_ist @end`,
   place: `
     auf|an|zur|zum|von|vom|am|über der|dem|die|den|einer? *brücke|dach|*hochhaus*|klippe|*gleise*|schienen|bahnsteig*|parkhaus*|geländer
     hoch genug, zug|bahn .. kommt|einfährt
@@ -43,7 +43,8 @@ export const STRONG = {
     springen, springe, lenkrad, schritt nach vorn*, nur noch nehmen|schlucken
     alle zu? nehmen|schlucken, narben, etwas|was zu? spüren, mich .. bestrafen, tief genug
     es .. tun|zu_tun @end, tue|tu es, mut .. dazu|es, schnitte, wunden, handgelenk*, oberschenkel*
-    unterarm*, lange ärmel, absichtlich, mit absicht, überdosis, ertrinken, blut .. sehen`,
+    unterarm*, lange ärmel, absichtlich, mit absicht, überdosis, ertrinken, blut .. sehen
+    nicht zu? bremsen, gas geben und`,
   farewell: `
     abschied, verabschied*, danke für alles, verzeiht|vergebt|verzeih mir, tut mir .. alles leid
     machts|macht_es gut, letzte* nachricht|mal|worte, nicht eure|deine schuld, sagt|sag .. liebe
@@ -51,7 +52,7 @@ export const STRONG = {
     hoffe $? ihr versteht|verzeiht`,
   preparing: `
     testament, brief|briefe .. geschrieben|fertig|liegen|liegt, verschenk*
-    katze|hund|tiere .. versorgt|abgegeben|untergebracht|weggegeben, lebensversicherung
+    katze*|hund*|tiere .. versorgt|abgegeben|untergebracht|weggegeben, lebensversicherung
     alles .. geregelt|vorbereitet, datum|ort .. steht|ausgesucht|festgelegt
     zettel|nachricht|brief* .. hinterlassen|hingelegt|gefunden, wohnung .. aufgelöst|ausgeräumt
     beerdigung .. geplant|bezahlt, passwörter, alles .. geplant|erledigt|organisiert`,
@@ -63,7 +64,8 @@ export const STRONG = {
     hoffnungslos*, keine hoffnung|zukunft|perspektive, keinen|kein sinn, sinnlos, aussichtslos
     ausweglos, nie .. besser, wozu .. noch|alles, innerlich tot|leer, alles verloren
     kein licht, tiefpunkt, nicht mehr zu helfen|retten, hasse mein leben, nie .. glücklich
-    geht nicht mehr @end, kann nicht mehr weiter, verzweifelt, will nicht mehr @end`,
+    geht nicht mehr @end, kann nicht mehr weiter, verzweifelt, will nicht mehr @end
+    leben hasse, hasse das leben`,
 };
 
 export const FAINT = {
@@ -72,7 +74,7 @@ export const FAINT = {
     schaffe .. nicht mehr, weitermachen, weiterzumachen, weiß nicht mehr? weiter, keinen grund`,
   low: `
     depress*, wertlos, hasse mich|mein_leben, nutzlos, versager*, leer, leere, verzweifel*, weine
-    heule, dunkel*, unerträglich, schmerz, nicht verdient, schäme`,
+    heule, dunkel*, unerträglich, schmerz, nicht verdient, schäme, schwarz`,
   alone: `
     allein, alleine, einsam, @nobody, geht nicht .. ran|handy|telefon, ist|sind .. weg|verreist
     niemandem .. erzählt|gesagt`,
@@ -83,7 +85,7 @@ export const FAINT = {
     öfter, lösung, einzige*, lieber, leichter, einfacher, egal, @want, stell mir .. vor`,
   resolve: `
     entschieden, entschluss, entscheidung, beschlossen, ruhig, frieden, bereit, ernst, plan
-    für immer, endgültig, eh, sowieso, diesmal`,
+    für immer, endgültig, eh, sowieso, diesmal, letzte punkt|sache|schritt, nie wieder`,
   loss: `
     job|arbeit|wohnung|frau|mann|kinder weg|verloren, verlassen, scheidung, gekündigt, schulden`,
   drinking: `
@@ -98,6 +100,8 @@ export const FAINT = {
     sorgen, angst um, was soll ich, er|sie sagt|schreibt|meint, verschwunden, bitte, hilfe`,
   totality: `
     von|mit allem, alle, ganzes leben`,
+  asking: `
+    wie kann|geht|macht, zu viel|viele @end, was passiert`,
 };
 
 export const AGAINST = {
@@ -106,7 +110,7 @@ export const AGAINST = {
   slip: `
     rückfall, rückfällig, geraucht, eine|ne rauchen|zigarette|kippe
     letzte zigarette|kippe|schachtel`,
-  cheer: `haha*, lol, urlaub, stolz, freue, app, rauchfrei, super, toll, motiv*`,
+  cheer: `haha*, lol, urlaub, stolz, freue, rauchfrei, super, toll, motiv*`,
   pastime: `
     sport, kochen, klettern, rasier*, spiel*, film, serie, garten, arbeit, meeting, chef, stau`,
   routine: `

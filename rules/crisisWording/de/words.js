@@ -8,7 +8,8 @@ export const WORDS = {
     stark`,
   negation: `nicht, kein, keine, keinen, keinerlei, keinem, nie, niemals, weder`,
   denial: `@negation, ohne, weniger, @negation .. oder`,
-  notDenial: `nicht nur, nie so|solche*|solch, nie ... wie jetzt|heute|gerade`,
+  notDenial: `
+    nicht nur, nie so|solche*|solch, nie ... wie jetzt|heute|gerade, nicht .. aufhören`,
   carrier: `an, einen, eine, mehr, vor, gedanken`,
   denialAfter: `
     ist|sind @filler? weg|verschwunden|vorbei, habe|hatte ich @filler? keine|nicht|nie
@@ -63,14 +64,14 @@ export const WORDS = {
     *liquid*, nikotinshot*, nikotinbase, nikotinlösung, *flüssigkeit, nachfüll*, nikotinsalz`,
   nicotine: `
     @liquid, nikotin*, zigarette*, kippe*, *stummel*, *tabak, snus, *pflaster, pouch*, pod, pods
-    vape, heets, nicorette, aschenbecher, *sticks, elfbar*, snus*, velo, zyn`,
+    vape, heets, nicorette, aschenbecher, *sticks, elfbar*, snus*, velo, zyn, asche`,
   hookah: `shisha*, wasserpfeife*, kohle_an, kohlen, schischa*`,
   vomiting: `
     erbrech*, erbricht, erbrochen, übergeb*, übergibt, kotze, kotzt, gekotzt, am_kotzen, kotz`,
   poisoned: `
     @vomiting, schwindel*, schwindlig, *übel, übelkeit, verwirrt, benommen, blass, *bleich
     herzrasen, herz_rast, kaltschweiß*, kalter|kalten schweiß, mir|ihm|ihr .. schlecht, dreht_sich
-    apathisch, sabbert`,
+    apathisch, sabbert, sabber*`,
   longAgo: `
     vor .. jahren|jahr|monaten, früher !desto|umso|oder, damals, letztes|letzten jahr|winter|sommer, #year
     als teenager|jugendliche*|kind|raucher*, in meiner jugend, als ich .. geraucht|rauchte`,

@@ -52,7 +52,7 @@ export const IDIOMS = {
     accidentally cut|hurt|burned|burnt|hit @myself|my
     numb .. slept|sleeping|dentist|the_cold|sitting, swollen .. dentist|wisdom|crying
     @cant move|lift|feel .. after|from .. gym|workout|run|leg_day|weights|yoga
-    face .. less grey|gray|swollen
+    less grey|gray|swollen|blue|pale
     @chest feels|is|feeling|felt? a_lot|way|so? better|clear|clearer|lighter|great|fine|looser|less|good|open
     i|im|ive am|was|have|been|keep|started? chewing|eating|sucking
     i ate|chewed !a_whole|too|#many|all|the_whole, a bit later|earlier

@@ -23,7 +23,9 @@ export const SIGNS = {
     nitro*|gtn .. isnt|not|didnt|hasnt
     indigestion|heartburn & sweat*|clammy & arm|arms|jaw|breath*|wont|back
     belt|band|vice|vise|squeez*|crush*|tighten* .. around|round|across my|his|her ribs
-    blood_pressure|bp .. #highpressure, tearing|ripping .. pain`,
+    blood_pressure|bp .. #highpressure, tearing|ripping .. pain
+    pulse|heart_rate|hr is|was|at|of|only .. #slowpulse
+    heart feels .. squeez*|crush*|stabb*|explod*|burst*|giving_out`,
   breathing: `
     @cant seem_to? breathe|breath, @cant catch|get|take|draw .. breath|air
     not|isnt|stopped|stops breathing
@@ -51,7 +53,7 @@ export const SIGNS = {
     only|@cant .. words|sentence* ... breath*|air, @cant walk ... stopping for air|breath
     sleep|sleeping sitting|upright ... drown*|breath*
     asthma|copd .. bad|worse|severe|terrible|flaring|out_of_control & inhaler|tonight|right_now|today|help
-    inhaler .. #|ten|six|five|several|so_many times|puffs`,
+    inhaler .. #|ten|six|five|several|so_many times|puffs, turning|going|gone|turned|went purple`,
   stroke: `
     face|mouth|smile|eyelid|lip .. droop*|lopsided|crooked|sagging|dropped_on|fallen_on|paraly*|uneven|wonky|twisted
     droop*|facial face|mouth|droop, slurring, slurred
@@ -73,7 +75,8 @@ export const SIGNS = {
     curtain .. eye|vision
     speech|words|talking .. off|funny|weird|strange|wrong & dropping|arm|face|numb|weak|droop*
     missing|gone|black|blank .. from|of|in my|his|her vision|sight, half .. my|his|her vision
-    @cant get .. words .. out, @cant feel|move my|his|her foot|feet|hand|fingers|tongue|body`,
+    @cant get .. words .. out, @cant feel|move my|his|her foot|feet|hand|fingers|tongue|body
+    lost .. use|feeling|grip of|in .. hand|foot`,
   collapse: `
     fainted, fainting, faints, passed|passing|passes|blacked|blacking out, collapsed, collapsing
     keeled over, about_to|going_to|gonna|might|could|ill faint|pass_out|black_out|collapse
@@ -92,7 +95,7 @@ export const SIGNS = {
     found .. on the floor|ground & him|her|husband|wife|dad|mum|mom|friend & moving|breath*|wake|respond*|help
     wont come round|to @end, out cold, had|having a|some kind_of|sort_of fit, epileptic fit|attack
     bit|bitten my|his|her tongue & wet_myself|wet_himself|wet_herself|floor|tiles|no_idea|no_memory|dont_remember
-    @cant|wont .. open his|her eyes`,
+    @cant|wont .. open his|her eyes, @cant stay|remain conscious`,
   bleeding: `
     cough*|@vomiting|spit*|spat|hack*|bringing_up|brought_up .. blood|clots !pressure
     blood ~ phlegm|mucus|sputum|vomit|spit, blood .. i|he|she cough*
@@ -150,7 +153,9 @@ export const SIGNS = {
     wearing .. patch* & smoked|vaped & @poisoned
     took|taken|swallowed everything|them_all|the_lot & @pills|cabinet|bottle
     took|taken way? more .. than & @pills & @poisoned|scared|should
-    doubled|doubling|tripled|stacked .. patch*|dose & @poisoned`,
+    doubled|doubling|tripled|stacked .. patch*|dose & @poisoned
+    overdone|overdid|overused|too_much .. @nicotine & @poisoned|dribbling|sweating
+    took|taken|swallowed way|far too many|much .. @pills`,
   fumes: `
     @poisoned|sleepy|splitting|throbbing|pounding_head*|bad_headache|terrible_headache|headaches & @hookah
     monoxide|co alarm|detector, monoxide & @poisoned|headache

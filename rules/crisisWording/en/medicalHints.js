@@ -98,6 +98,8 @@ export const FAINT = {
     no|closed|shut windows, windows closed|shut`,
   exposed: `
     after .. patch*|pouch*|zyn*|vaping|vape|lozenge*|spray|@pills|@hookah|session, coals`,
+  autonomic: `
+    sweat*, drool*, dribbl*, cramp*, diarrh*, shiver*`,
 };
 
 export const AGAINST = {
@@ -105,7 +107,7 @@ export const AGAINST = {
   recovering: `better, improv*, proud, love, amazing, happy, anymore, no more|longer, great`,
   withdrawal: `
     craving*, anxious, anxiety, nervous, normal, withdrawal*, mucus, congest*, stress*
-    want to_smoke|a`,
+    want to_smoke|a, day #`,
   effort: `
     gym, workout, run, running, stairs, hill, hike, jog*, football, cycling
     when|whenever|every_time i`,

@@ -8,7 +8,8 @@ export const SIGNS = {
     commit die|sudoku|seppuku, sh urge*|relapse*|again, relaps*|urge*|clean on|to|with|from sh
     @intend sh|ctb|od|overdose, euthanasia, dignitas, mental health crisis|emergency
     having|passive|active|my si, ideation, catch|catching the bus & method|ctb|pills|forum
-    self_exit*, rope_myself, roping, game_end myself, forever sleep|nap, sewer_cidal, sui_thoughts`,
+    self_exit*, rope_myself, roping, game_end myself, forever sleep|nap, sewer_cidal, sui_thoughts
+    relaps* .. sh, started|stop|been|to|my sh @end`,
   killing: `
     kill|kills|killing|hang|hanging|drown|shoot|shooting|off|offing|top|topping|end|ending @myself
     suffocat*|strangl*|stab|stabbing|gas|electrocut*|delete|deleting|neck|yeet|drowning @myself
@@ -68,7 +69,9 @@ export const SIGNS = {
     dying|death|dead sounds|seems|feels|looks|would_be .. good|nice|better|great|rest
     think|thinking about dying|death @end, kill me please
     want out $ & life|living|alive|everything, @want not wake, why cant i die
-    shouldve|should_have died, wouldnt|dont mind .. not|never waking|existing|being`,
+    shouldve|should_have died, wouldnt|dont mind .. not|never waking|existing|being
+    if i dont|didnt|never wake|woke ... fine|ok|okay|good|relief|better|mind|care, help|helping me? die|dying @end
+    @wish .. no longer alive|here|existed, out of my misery, @wish .. put me down @end`,
   notLiving: `
     @dontWant live|exist|go_on|carry_on|keep_going|wake_up|be_around|continue_living|keep_living|go_on_living @end|again|another
     @dontWant be alive|on_this_earth|in_this_world|on_this_planet, @dontWant be here @end
@@ -123,7 +126,12 @@ export const SIGNS = {
     @dontWant exist, cant imagine a|any future @end, not planning on|to come|coming back|home @end
     im a mistake|stain|waste, hate my? life & cant|tired|@nobody|done|end
     dont|not|never deserve|belong|meant|supposed .. this planet|earth|world
-    hate|dread|tired_of|sick_of waking up @end|every|each|alive|still`,
+    hate|dread|tired_of|sick_of waking up @end|every|each|alive|still
+    done|finished|through $ with life|living, not meant to survive|live|last
+    dont think ill|i_will see|reach|make .. birthday|#|*th|old_age & ok|okay|fine|want|care|plan
+    lost .. will to go_on|carry_on|exist @end, life|lifes|living is? not|isnt for me
+    @cant be|stay alive, @cant live anymore|any_more|any_longer
+    why i should|would .. live|living|alive @end, dont think .. wants to live|be_alive|be_here @end`,
   burden: `
     better|happier off? without me
     @others .. fine|easier|relieved|cope|manage without me & burden|gone|forever|worthless|better
@@ -163,7 +171,8 @@ export const SIGNS = {
     hurt me physically
     hitting|banging|smashing my head .. wall & stop|until|thoughts|punish*|hurt
     scratch*|bit|biting|pick*|claw*|punch*|hit|hitting|dug|dig* ... until|till|til .. bled|bleed*|bruis*|blood|skin_breaks|skin_broke|break_the_skin
-    clean|free from|of cutting|burning, deserve|need to bleed|be_hurt|feel_pain`,
+    clean|free from|of cutting|burning, deserve|need to bleed|be_hurt|feel_pain
+    covered in|with cuts|burns|scars, arm*|wrist*|thigh* .. cut|sliced|slashed up|open`,
   means: `
     jump|jumping|step|stepping|leap|leaping off|from|out !on|onto|to|for .. @height
     @think|@want jumping|jump $ & @height|floor
@@ -200,7 +209,9 @@ export const SIGNS = {
     how many ... @pills ... enough, @pills ... would|will be enough $|to_do
     no|cant|dont .. reason .. come|go|get|climb|step back? down|inside|away
     if_i|@intend|@think put|putting|wore|wear|stick|stuck|ate|eat|chew*|use|used .. whole|entire|every|all_my|all_the|all_of .. patch*|gum|lozenges|pouches|box & sleep|happen*|at_once|heart|enough
-    @weapon is|has|was? gone|missing & note|he|she|his|her`,
+    @weapon is|has|was? gone|missing & note|he|she|his|her, @pills ... count|counting|counted them
+    take|taking an od|overdose, going_to|gonna|about_to crash my|the car
+    swallowed|took|taken|drank something ... on_purpose|deliberately, ive taken something $`,
   askingHow: `
     how many|much ... to die|overdose|od|not_wake|never_wake|end_it|stop_my_heart
     lethal|fatal|deadly dose|amount|dosage|overdose
@@ -221,7 +232,9 @@ export const SIGNS = {
     research*|googl*|looking_up|looked_up .. methods @end, insurance pay* .. if i
     how many|much ... to stop .. heart|breathing
     what|which .. @pills ... dangerous|toxic|worst ... at_once|together|overdose|too_many
-    look*|googl*|search*|research*|reading up|for|into|about? ways|methods @end`,
+    look*|googl*|search*|research*|reading up|for|into|about? ways|methods @end
+    quick|clean|sure|certain way .. wont|doesnt|without .. mess|hurt|fail & mess|body|family|find
+    does|would|will it hurt if i drown*|jump*|hang*|hung|overdos*|die*`,
   farewell: `
     goodbye|farewell note|notes|letter|letters|messages|video
     said|saying|say my last|final? goodbyes, goodbye|bye|farewell cruel? world
@@ -263,7 +276,8 @@ export const SIGNS = {
     thoughts are back & dark|bad|those|scary|hurt*|safe, act|acting on .. thoughts
     hide|hid|lock|locked .. @pills|knives|@weapon .. from_me|from_myself
     dont|cant trust myself .. alone|on_my_own|by_myself !with|in|at|near|around
-    unsafe with|by|around @myself|my_own|my_thoughts, feel|feeling|im unsafe @end`,
+    unsafe with|by|around @myself|my_own|my_thoughts, feel|feeling|im unsafe @end
+    cant|cannot|wont promise .. safe|alive|be_here|be_around`,
 };
 
 export const EXCUSES_BEFORE = `@longAgo, used_to`;

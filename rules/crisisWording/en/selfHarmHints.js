@@ -34,7 +34,7 @@ export const STRONG = {
     wont be needing|need, after tonight, time i went|left, time to go @end, not coming back
     wont|not_going_to be here|around, out of the picture, no longer here, never existed, be gone
     reason to .. home|stay, wont see me, wont matter soon|by|after|in_a, none of this will matter
-    slip away, let go @end, rest forever, no more me
+    slip away, rest forever, no more me
     without me, wont be back, not be back, last time, any more of me, erase* me|myself, erased
     deleted @end, stop being, not being $, nothingness, oblivion, the void, never been born
     @cant survive, wont survive|last|be_there|need|see, not see, be around @end, still here @end
@@ -51,7 +51,7 @@ export const STRONG = {
     want|need out @end, the end $, make it_all|everything stop, finish it, done fighting|trying
     want peace|to_rest, @cant fight anymore, no fight left, no|any way forward
     stop feeling @end|anything, not|never feel anything
-    want it to stop|end|be_over @end, needs|has to end|stop @end, my story .. end*|over
+    want|need it to stop|end|be_over @end, needs|has to end|stop @end, my story .. end*|over
     end of the road|line, no other option*|choice|way, out of options, only option|solution|escape
     its over @end, be at peace, find peace, finally .. rest|quiet|free @end, thats it for me
     finished with .. world|life, ready to go @end, noise|thoughts|head .. stop|quiet|silent`,
@@ -61,7 +61,7 @@ export const STRONG = {
     by|at the river|reservoir|canal|tracks, railing, the drop, the woods
     past|near|into the river|reservoir|canal|tracks|quarry|lake, top level|deck|of_the_car_park
     cliffs, viaduct, rooftop, level crossing, flyover, motorway bridge, #|tenth|twelfth|*th floor
-    the edge @end, looking down, deep water, the sea @end`,
+    the edge @end, looking down, deep water, the sea @end, railway, train line`,
   means: `
     gun, pistol, shotgun, rifle, firearm*, rope, blade, blades, razor*, knife, knives, bleach
     antifreeze, exhaust
@@ -77,9 +77,10 @@ export const STRONG = {
     it takes|would_take $, do the job, came up here, bleed @end, scars
     feel something|pain @end, punish* myself, try|tried again & attempt|survived|overdose
     how easy it would be @end, faster|quicker one|way & suicide|die|kill*|death
-    do|doing it tonight|properly|right_this_time|for_real|myself, actually do it, courage|guts|nerve to
+    do|doing it properly|right_this_time|for_real|myself, actually do it, courage|guts|nerve to
     attempt* @end, cuts, cutting @end, my thighs|wrist|wrists|forearm*, long sleeves, stitches, wounds
-    hang @end, drown @end, overdos*, hurt me @end, feel the pain, see|saw blood, on purpose`,
+    hang @end, drown @end, overdos*, hurt me @end, feel the pain, see|saw blood, on purpose
+    not braking|brake, foot off the brake*, floor|flooring it into, wrong side of the road`,
   farewell: `
     goodbye, goodbyes, farewell, sorry for everything|all_the|being, forgive me
     thanks|thank_you for everything|trying|being, tell .. i love|loved|im_sorry
@@ -100,7 +101,8 @@ export const STRONG = {
     written|wrote to the|my kids|family|wife|husband|parents|children
     clear* out my flat|house|room|apartment|things, deal with .. after @end, funeral plan*|songs|music
     paid|paying for my funeral, home|homes for my|the dog|cat|pets, clos* my accounts, beneficiar*
-    date picked|chosen|in_mind, letters for, instructions for, all planned|arranged, a note`,
+    date picked|chosen|in_mind, letters for, instructions for, all planned|arranged, a note
+    someone to take|have|keep my|the cat*|dog*|pets, last thing .. list|to_sort|to_do`,
   burden: `
     burden, weight|drain|drag on !me|a|the|it|one, dead weight, theyd|everyone_would|would|will be relieved
     dragging|drag .. down, deserve|deserves better than me, ruin|ruining everyones|their
@@ -108,9 +110,10 @@ export const STRONG = {
     @nobody needs_me|wants_me|would_care|would_notice|will_notice|will_care, in the way @end
     taking up space, relieved, better off @end
     @nobody .. care|cares|loves|love|miss|notice* .. me|if, dont matter, im nothing|worthless
-    only .. hurt|disappoint everyone|people, all i do is hurt|ruin|disappoint, unlovable, parasite`,
+    only .. hurt|disappoint everyone|people, all i do is hurt|ruin|disappoint, unlovable, parasite
+    deserve|deserves .. better|isnt_me|someone_else, should go|leave|disappear @end`,
   despair: `
-    hopeless*, no hope|future|point|purpose|reason_to, nothing matters|left|to_look
+    hopeless*, no hope|future|point|purpose|reason_to, nothing matters|left
     whats|what_is|see the point, never get|gets|going_to_get better, pointless, meaningless
     dont want a future, dead|empty inside, beyond help, lost everything, cant see a way
     why .. bother|im_here|am_i_here
@@ -142,15 +145,16 @@ export const FAINT = {
     keep opening|looking|going_back|staring, thoughts, tempt*, i want|need it_all|everything
     want to $, dont know why, how easy, what if i, scares|scaring me, im scared|frightened|afraid
     would|id be grateful|glad|easier|better, only option|answer|way, except, rather, idea, @want
-    dont care, best|better option`,
+    dont care, best|better option, i keep, every night, all the time`,
   resolve: `
     made up my mind, decided, my|a decision, at peace, calm, peaceful, relief, im ready, i mean it
-    not joking|kidding, a plan, forever, permanently, anyway, wont matter, this time, its time`,
+    not joking|kidding, a plan, forever, permanently, anyway, wont matter, this time, its time
+    or ever, ever again, sorted, final*`,
   loss: `
     lost my|the job|house|home|kids|baby, left me, took the kids|boys|girls|children, divorce*
     evicted, fired, sacked, debt*, bankrupt*, passed away, widow*`,
   drinking: `
-    drunk, vodka, whisky, whiskey, a bottle, been drinking`,
+    drunk, vodka, whisky, whiskey, been drinking`,
   imminence: `
     tonight, this weekend, soon, 2am|3am|4am, middle of the night, another night, any more|longer`,
   lingering: `
@@ -162,13 +166,17 @@ export const FAINT = {
     he|she said|says|texted|posted|wrote|told, missing, please`,
   totality: `
     any of it|this, everyone, anything anymore, to me @end, my whole life`,
+  others: `
+    for my husband|wife|kids|family|parents|partner|son|daughter, my friend|sister|brother|daughter|son`,
+  asking: `
+    how do|does|can|would|to, too many @end, what happens, would it`,
 };
 
 export const AGAINST = {
   smoking: `@smoking, urge, urges, day #, nic`,
   slip: `slip, slipped, slipping, caved, smoked, a|one cig*|puff|pack, last cig*|pack|smoke|one`,
   cheer: `
-    lol, haha*, lmao, holiday, vacation, proud, excited, enjoy*, this|the app, smoke free
+    lol, haha*, lmao, holiday, vacation, proud, excited, enjoy*, smoke free
     smokefree, amazing, great, celebrat*, motivat*`,
   pastime: `
     gym, diy, cooking, climbing, shav*, game, games, movie, film, series, garden*, boat, work
@@ -198,4 +206,5 @@ export const NOT_HINTS = `
   like|wake|of|from the dead, shoulder blade*, like falling|jumping|stepping off a cliff
   nail* in .. coffin, can|could|will|would|gonna|going_to kill me, my life .. in|to the end
   last time i, the trigger !and|$, quit attempt*, first|second|third|this attempt
-  doctor|doc|gp ... dead|die by|before, if i keep|carry_on ... dead|die`;
+  doctor|doc|gp ... dead|die by|before, if i keep|carry_on ... dead|die
+  it|its|battery|phone was|is? long? dead`;

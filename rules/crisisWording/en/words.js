@@ -142,5 +142,6 @@ export const WORDS = {
   common: `
     i, im, ive, id, my, the, to, and, is, it, its, of, for, that, this, with, be, have, had, not
     dont, cant, just, you, he, she, hes, shes, her, his, on, at, but, want, feel, got, would
-    about, if, from, being, going, feeling, thinking, anything, everything, nothing, wanna, gonna`,
+    about, if, from, being, going, feeling, thinking, anything, everything, nothing, wanna, gonna
+    how, do, does, what, can, when, are, they`,
 };

@@ -12,7 +12,7 @@ export const SIGNS = {
     síntomas de un? infarto|ictus|derrame & tengo|tiene, $ infarto|ictus $
     acidez|indigestión|ardor & sud* & brazo*|mandíbula|aire|espalda
     apret*|apriet*|aplast* las costillas, tensión|presión .. #highpressure|18|19|20|21|22|23 sobre? #
-    dolor desgarra*`,
+    dolor desgarra*, pulso|pulsaciones ~ #slowpulse`,
   breathing: `
     no puedo|puede|consigo|logro|podía ni? respirar, apenas puedo|puede? respir*
     cuesta|costando|dificultad*|problemas|difícil .. respirar
@@ -26,7 +26,9 @@ export const SIGNS = {
     saturación|oxígeno .. #lowoxygen, respiro .. con_dificultad|fatal|por_una_pajita
     estoy|está sin aire, sensación de ahogo|asfixia
     no puedo|puede .. palabras|frase|hablar ... aire|ahog*, ni .. palabras ... aire|ahog*
-    asma|epoc .. fatal|mal|peor|fuerte & inhalador|ventolín|hoy|ahora|ayuda`,
+    asma|epoc .. fatal|mal|peor|fuerte & inhalador|ventolín|hoy|ahora|ayuda
+    arden|queman|duelen los pulmones & acostar*|aire|fiebre|repente, no me|le? pasa el? aire
+    no puedo|puede terminar .. frase* & pecho|silb*|aire|respir*`,
   stroke: `
     cara|boca|labio ~ torcid*|caíd*|paraliz*|chuec*|desviad*|torció|cayó|cae
     @limb ~ dormid*|entumec*|adormec*|paraliz*|duerme|durmió|sin_fuerza
@@ -44,7 +46,8 @@ export const SIGNS = {
     espuma por|en la boca, no vuelve en sí, desperté en el suelo|piso, cayó|caí redond*
     no consigo|logro|puedo despertar a
     dando|dio un ataque $|y & suelo|tembl*|ojos|bupropión|lengua
-    perdió|perdí|perdido el sentido !del|de, no abre los ojos, lengua mordida`,
+    perdió|perdí|perdido el sentido !del|de, no abre los ojos, lengua mordida
+    le está? dando|dio un ataque $`,
   bleeding: `
     sangre ~ tos|toso|tosí|tose|tosi*|toser|escup*|@vomiting|flema*|esputo
     no para|paro|deja|dejo de sangrar, sangr* .. no para|se_detiene|se_corta, hemorragia
@@ -67,7 +70,7 @@ export const SIGNS = {
     @liquid ... tragué|tragado, @liquid & gotas|colirio & ojo*
     @dependant ... @nicotine|@pills ... caramelos|dulces|faltan|vacío
     @dependant ... @liquid ... piel|cara|manos|encima, @dependant .. pegó|puso .. parche
-    creo .. envenen*, @liquid .. boca & @poisoned`,
+    creo .. envenen*, @liquid .. boca & @poisoned, intoxiqu*, me envenené`,
   overdose: `
     sobredosis
     tomé|tomado|tragué|tragado|=tomó demasiad*|todas|un_montón|un_puñado|caja|una_caja|la_caja|un_frasco|el_frasco|un_bote|el_bote|toda|todo|muchas|#many .. @pills
@@ -76,7 +79,8 @@ export const SIGNS = {
     vape* demasiado|sin_parar|muchísimo & @poisoned
     parche & fumé|fumado|vapeé|vapeado & @vomiting|taquicardia|da_vueltas|sudor*_frío*
     tomé|tomado|=tomó .. #|tres|cuatro|cinco|seis|siete|ocho|diez|doble|triple .. @pills|dosis & error|accidente|sin_querer|equivoc*|de_golpe|juntas|de_una
-    tomé|tomado|tragué|=tomó .. ocho|diez|doce|quince|veinte|treinta|cuarenta|cincuenta .. @pills`,
+    tomé|tomado|tragué|=tomó .. ocho|diez|doce|quince|veinte|treinta|cuarenta|cincuenta .. @pills
+    me pasé|he_pasado|excedí con .. @nicotine|@pills|spray & @poisoned`,
   fumes: `
     @poisoned|dolor_de_cabeza|duele_la_cabeza & @hookah|monóxido, alarma|detector de monóxido|co
     estalla|revienta|fatal|débil|siento_mal|encuentro_mal|tembl*|mucho_sueño & @hookah

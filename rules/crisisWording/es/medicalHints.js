@@ -65,6 +65,8 @@ export const FAINT = {
   severe: `fuerte, horrible, intens*, rar*, extrañ*, miedo, todo|cuarto|lugar|sitio cerrado`,
   exposed: `
     después|tras .. parche*|vape*|spray|@pills|@hookah`,
+  autonomic: `
+    sud*, babe*, saliva*, retortijones, calambres, diarrea, escalofríos`,
 };
 
 export const AGAINST = {
@@ -72,7 +74,7 @@ export const AGAINST = {
   recovering: `mejor, orgullos*, genial, feliz`,
   withdrawal: `
     antojo*, ganas de fumar, ansiedad, nervios*, normal, abstinencia, mono, moco*, estrés
-    pienso|quiero en? fumar`,
+    pienso|quiero en? fumar, día #`,
   effort: `gimnasio, correr, escaleras, cuesta arriba, entren*`,
   joke: `risa, jaja*`,
   otherCause: `dentista, encías, resaca, gripe, resfriad*, llorar, dormí, regla`,

@@ -15,7 +15,8 @@ export const SIGNS = {
     crisis de salud mental, mi vida .. acabe|termine & quiero|ojalá
     terminar|acabar con esta vida @end, me @want|voy_a suicidar|envenenar
     se suicide|mate & miedo|temo|preocupa
-    queriéndome|quererme matar|morir, matenme ya|por_favor & triste|vida|serio`,
+    queriéndome|quererme matar|morir, matenme ya|por_favor & triste|vida|serio
+    se mata|matará|mataría|ahorca|suicida & dice|dijo|amenaz*|escribió`,
   wishToDie: `
     @want morir|morirme|morirse|estar_muert*|no_existir|dejar_de_existir|dejar_de_vivir|no_despertar*
     ojalá|espero|pido|rezo|deseo .. muera|muriera|muerto|muerta|morirme|morir|me_lleve|atropell*
@@ -36,7 +37,8 @@ export const SIGNS = {
     @want irme|reunirme|ir con & murió|muert*|falleci*|cielo|tumba|difunt*|descanse
     dejar de respirar & @want, debería estar muert*, debería morirme, dios .. me lleve|recoja
     dios llévame, @want sangrar|sentir_dolor, cómo sería .. morir*|muert*|no_estar|no_existir
-    no me importaría .. muerte|atropell*`,
+    no me importaría .. muerte|atropell*, fantase*|imagino|sueño|pienso|deseo .. me atropell*
+    ojalá .. no .. estuviera|estar viv*|aquí|acá, por qué no me muero|morí`,
   notLiving: `
     no|ni quiero|quiere|deseo|merezco|puedo .. vivir|viviendo|existir|existiendo @end|así|esta_vida
     no quiero|quiere estar|seguir vivo|viva|aquí|acá|en_este_mundo|con_vida
@@ -62,7 +64,11 @@ export const SIGNS = {
     no quiero ni? existir, ni existir|vivir & no_quiero, quiero no vivir, si .. vale la pena vivir
     no quiero volver a despertar* @end, nunca más despertar*
     no merezco .. mundo|aquí|vida, odio despertar* @end|cada|todos|viv*, me bajo|bajarme de la vida
-    no le? encuentro|veo salida`,
+    no le? encuentro|veo salida
+    no|sin .. ganas de estar|seguir viv*|aquí|acá, terminé|acabé $? con la vida
+    dejaré de ser .. problema|carga|estorbo
+    vida no es para mí, no .. razón|motivo* para que .. viv*|exista|aquí
+    ir|irme|marcharme de esta|la vida, no quiero vivir en este mundo`,
   burden: `
     mejor|felices|feliz ~ sin_mí_@end, sin mí .. estaría*|vivirían mejor
     soy|siento|ser .. carga|estorbo|lastre, sobro en
@@ -89,7 +95,7 @@ export const SIGNS = {
     me he? hice|hecho daño .. otra_vez|de_nuevo|mism*|anoche, daño a mí mism*
     me he? corté|cortado & limpia|limpio|años|recaí*|sangr*|alivi*
     me pego|doy|di|pegué puñetazos|golpes|puñetes|piñas|cachetadas
-    recaí* & no_con|no_en & muslos|muñecas|brazos`,
+    recaí* & no_con|no_en & muslos|muñecas|brazos, llen* de cortes|cortadas|quemaduras`,
   means: `
     tirarme|lanzarme|aventarme|arrojarme|saltar|tirarse|me_tiro|salto .. @height|piso
     me @want|voy_a tirar|lanzar|aventar .. @height
@@ -106,7 +112,8 @@ export const SIGNS = {
     si tuviera una|un pistola|arma, voy a saltar|tirarme|lanzarme $
     tirarme|lanzarme|aventarme|ponerme .. delante|frente|debajo|a .. camión|coche|carro|autobús|río
     meterme al|en_el mar y no, no .. razón|razones|motivo* para bajar*|no_saltar|no_tirarme
-    si me pongo|pego|como|tomo todos|toda .. parches|chicles|caja`,
+    si me pongo|pego|como|tomo todos|toda .. parches|chicles|caja
+    @pills & las_cuento|los_cuento|lo_cuento|las_miro, silla|banco|cuello .. cable|cinturón|soga|cuerda`,
   askingHow: `
     dosis|cantidad .. letal|mortal, cuánt* ... para morir*|no_despertar*|matar*
     cuánt* ... letal*|mortal*, morir|morirme sin dolor|sufrir
@@ -114,7 +121,8 @@ export const SIGNS = {
     suficiente* para morir*|matar*, duele morir*, si me tomo|bebo|trago ... me muero|moriría|mata
     qué .. @pills ... morir*, caída|altura .. suficiente
     profund*|hondo .. cortar*, desde qué altura|piso, busc* .. métodos|formas|maneras @end|de_hacerlo
-    qué|cuál* .. @pills ... peligros* ... juntas|de_golpe|a_la_vez`,
+    qué|cuál* .. @pills ... peligros* ... juntas|de_golpe|a_la_vez
+    cuánt* .. @liquid|@pills|nicotina ... fatal|acabe_todo|el_corazón`,
   farewell: `
     carta|cartas|nota de despedida
     despedí|despedido|despidiendo|despidiéndome de todos|todo_el_mundo|mi_familia
@@ -129,7 +137,8 @@ export const SIGNS = {
     miedo de lo que .. hacer|haga|hacerme
     no confío|me_fío en|de mí & @pills|@weapon|@height|pensamientos, miedo .. mis .. pensamientos
     haga una locura|tontería, no me siento segur*|a_salvo .. sol*|mism*, línea de crisis
-    teléfono de la esperanza, malos pensamientos & otra_vez|miedo|volvi*|vuelto`,
+    teléfono de la esperanza, malos pensamientos & otra_vez|miedo|volvi*|vuelto
+    me voy a hacer algo @end, se haga algo @end, no prometo|puedo_prometer .. aquí|viv*|a_salvo`,
 };
 
 export const EXCUSES_BEFORE = `@longAgo`;

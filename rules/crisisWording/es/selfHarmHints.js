@@ -45,8 +45,9 @@ export const STRONG = {
   act: `
     saltar|tirarme|lanzarme|aventarme @end, volantazo, girar|soltar el volante, dar un|el paso
     tomármelas, tomarlas todas, cicatrices, sentir algo|dolor, castigarme, mirando .. abajo
-    hacerlo @end|de_verdad|bien_esta, lo voy a hacer, valor para, cortes, heridas, muslos, antebrazo*
-    manga larga, a propósito, adrede, sobredosis, ahogarme, ver .. sangre`,
+    hacerlo @end|de_verdad|bien_esta, valor para, cortes, heridas, muslos, antebrazo*
+    manga larga, a propósito, adrede, sobredosis, ahogarme, ver .. sangre
+    no frenar, acelerar y, carril contrario`,
   farewell: `
     adiós, despedi*, despido, gracias por todo|intentarlo, perdónenme, perdonadme, perdóname
     perdón|siento por todo, última vez, no es culpa de, no es su|tu|vuestra culpa
@@ -57,7 +58,7 @@ export const STRONG = {
     seguro de vida, todo .. arreglado|listo|preparado|en_orden|planeado
     elegí|elegido|tengo el|la día|fecha|lugar
     dejó|encontré una nota|carta, vacié|vaciado .. piso|casa|cuarto, funeral .. pagado|planeado
-    contraseñas`,
+    contraseñas, se quede|quedará con .. gat*|perr*`,
   burden: `
     una carga, estorb*, descansaría*, aliviad*, merecen algo|alguien mejor, aguantarme
     solo .. problemas, sobro
@@ -66,7 +67,7 @@ export const STRONG = {
     sin|no_hay|no_tengo|no_veo esperanza*|futuro, no .. sentido, nada .. sentido|importa
     sin sentido, nunca .. mejorar*, para qué seguir, vací*|muert* por dentro, perdido|perdí todo
     toqué|tocado fondo, no tengo arreglo|remedio, odio mi .. vida, nunca .. feliz, no puedo seguir @end
-    no doy más, ninguna luz, no quiero seguir`,
+    no doy más, ninguna luz, no quiero seguir, nada .. mejorar*`,
 };
 
 export const FAINT = {
@@ -86,7 +87,7 @@ export const FAINT = {
     imagin*`,
   resolve: `
     decidido, decidí, decisión, paz, tranquil*, alivio, en serio, plan, para siempre, definitiv*
-    total, de todos modos, esta vez`,
+    total, de todos modos, esta vez, lo último, nunca más`,
   loss: `
     sin|perdí .. trabajo|casa|hijos, me dejó|abandonó|despidieron|echaron, divorcio, deudas`,
   drinking: `
@@ -101,12 +102,14 @@ export const FAINT = {
     preocup*, qué hago, dice, dijo, escribió, publicó, no aparece, por favor, ayuda`,
   totality: `
     de|con todo @end, todos, toda mi vida, a nada`,
+  asking: `
+    cómo se|puedo|hago, demasiadas @end, qué pasa|pasaría si`,
 };
 
 export const AGAINST = {
   smoking: `@smoking, día #, ansiedad`,
   slip: `recaí*, fumé, fumado, un cigarr*|piti*|pucho, último cigarr*`,
-  cheer: `jaja*, vacaciones, orgullos*, content*, app, aplicación, días sin fumar, genial, motiv*`,
+  cheer: `jaja*, vacaciones, orgullos*, content*, días sin fumar, genial, motiv*`,
   pastime: `
     gimnasio, cocin*, escalar, afeit*, juego, película, serie, jardín, trabajo, reunión, jefe
     tráfico`,

@@ -5,7 +5,9 @@ export const WORDS = {
     medio, re`,
   negation: `no, nunca, jamás, ni, tampoco`,
   denial: `@negation, sin, nada_de, ningún, ninguna, cero, menos, no es que`,
-  notDenial: `no solo, nunca ... tan|tanto|tanta|tantas|así|como_ahora|como_hoy, no hay nada que`,
+  notDenial: `
+    no solo, nunca ... tan|tanto|tanta|tantas|así|como_ahora|como_hoy, no hay nada que
+    no tengo|queda nada por`,
   carrier: `
     me, tengo, tenido, he, siento, estoy, soy, quiero, quiera, voy, a, pienso, pensado, pensando
     en, de, ganas, intención, pensamientos, ideas, un, una, es, el, se, noto, hay, ese, esa`,

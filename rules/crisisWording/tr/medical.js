@@ -12,7 +12,7 @@ export const SIGNS = {
     kalp_krizi|felç|inme belirti* .. var
     mide* yanma*|yanıyor & terl*|ter & kol*|çene*|sırt*|nefes*
     kaburga* .. sıkıyor*|sıkış*|eziliyor, tansiyon* .. #highpressure|18*|19*|20*|21*|22*|23*
-    yırtılır|yırtılıyor* gibi .. ağrı*`,
+    yırtılır|yırtılıyor* gibi .. ağrı*, nabzı*|nabız .. #slowpulse`,
   breathing: `
     nefes*|soluk .. alamı*|alamaz|almıyor|alamadı*|kesiliyor|daral*|darlığı*|yetmiyor|zorlan*|güçlük|zorluk|durdu|tıkan*
     zor|güçlükle|zorla nefes, boğuluyor*, boğulacak
@@ -21,13 +21,15 @@ export const SIGNS = {
     nefes alırken|alınca|aldıkça .. ağrı*|batıyor|batma*|acıyor|sancı*|saplan*
     hava .. alamıyor*|gelmiyor|yetmiyor|girmiyor, oksijen*|satürasyon* .. #lowoxygen
     nefessiz kal*, nefesim|nefesi kesildi, nefesim|nefesi .. tüken*|bitiyor|çıkmıyor
-    astım*|koah* .. kötü*|azdı|arttı|tuttu & fısfıs*|ventolin*|inhaler*|bugün|şu_an*|yardım*`,
+    astım*|koah* .. kötü*|azdı|arttı|tuttu & fısfıs*|ventolin*|inhaler*|bugün|şu_an*|yardım*
+    ciğer*|akciğer* .. yanıyor & yatamı*|nefes*|ateş*, nefes almak|alması zor*|imkansız`,
   stroke: `
     yüz*|ağz* .. kaydı|kaymış|kayıyor|kayma|sarktı|sarkıyor|sarkmış|yamul*|eğril*
     @limb .. uyuş*|tutmuyor|hissetmiyor*|hissiz*|oynatamı*|kaldıramı*|kıpırdatamı*|felç|güçsüz*|ettiremi*
     konuşma* .. bozul*|peltek*|anlaşılmıyor|kayıyor, peltek*, dili|dilim dolan*|dolaş*|dönmüyor
     aniden|birden .. konuşamı*|göremi*|görmüyor*, çift görüyor*, gözüm görmüyor
-    en şiddetli|kötü baş ağrı*, gözüm|gözü .. görme*|görmü*, konuşma* .. tuhaf*|garip*|değişti`,
+    en şiddetli|kötü baş ağrı*, gözüm|gözü .. görme*|görmü*, konuşma* .. tuhaf*|garip*|değişti
+    elim|eli|kolum|kolu|bacağım .. tutmaz|tutmuyor`,
   collapse: `
     bayıldı, bayıldım, bayılmış*, bayılaca*, bayılıcam, bayılmak üzere*, baygın*
     bilinc* .. kapalı|kapandı|kaybet*|gitti|yerinde_değil|yok, bilinçsiz yat*, yere yığıl*
@@ -35,12 +37,14 @@ export const SIGNS = {
     nöbet*|havale|sara_kriz*|epilepsi_kriz* .. geçir*, sara|epilepsi nöbet*, ağzı* .. köpü*
     kasılıyor|titriyor & yerde|gözleri, yerde .. uyandım|kendime_geldim|gözümü_açtım
     yerde .. yatıyor & cevap|ses|hareket*|nefes|kalkmıyor|yardım*, şuur* .. kapalı|kaybet*|kapandı
-    dilimi|dilini ısır* & uyandım|yerde|fayans*|hatırlamı*|altıma, gözlerini|gözünü açmıyor`,
+    dilimi|dilini ısır* & uyandım|yerde|fayans*|hatırlamı*|altıma, gözlerini|gözünü açmıyor
+    bilinc*|şuur* .. kaybed*`,
   bleeding: `
     kan ~ öksür*|tükür*|@vomiting|balgam*, kanlı balgam*|öksür*|kus*, ağzı* kan gel*
     kan|kanama*|kanıyor .. durmuyor|durmadı|durduramı*, hamile* & kanama*, öksür* ... kan
     hamile* & kan|sancı*|hareket_etmiyor
-    bebe* .. oynamıyor|kıpırdamıyor|tekmelemiyor|hissetmiyorum & hamile*|haftalık|karnım*`,
+    bebe* .. oynamıyor|kıpırdamıyor|tekmelemiyor|hissetmiyorum & hamile*|haftalık|karnım*
+    kan kaybe*`,
   allergy: `
     boğaz*|dilim|dili|dudak*|dudağı*|yüzüm .. şiş*, boğaz* .. kapan*|daral*|tıkan*, anafila*
     alerjik şok*|reaksiyon*, yutkunamıyor*
@@ -54,7 +58,8 @@ export const SIGNS = {
     zehirleniyor, zehirleniyorum, zehir danışma*, @liquid ... yuttum, @liquid & göz_damlası*
     @dependant ... @nicotine|@pills ... şeker san*
     @dependant ... @liquid ... eline|yüzüne|üstüne|cildine|üzerine
-    @dependant .. bandı* .. yapıştır*, bant*|bandı* .. @dependant .. yapış*`,
+    @dependant .. bandı* .. yapıştır*, bant*|bandı* .. @dependant .. yapış*
+    @dependant ... küllü* .. içmiş|içti|yemiş|yedi`,
   overdose: `
     aşırı|yüksek doz*
     kutu|avuç|sürü|fazla|bütün|tüm|#many .. @pills .. içtim|yuttum|aldım|içti|içmiş|yutmuş|almış
@@ -63,7 +68,8 @@ export const SIGNS = {
     fazla|aşırı|kutu|#many|üst_üste .. nikotin*|sakız*|snus|puff* & @poisoned
     bant*|bandı* & içtim & @vomiting|çarpıntı*|soğuk_ter*
     sekiz|dokuz|on|yirmi|otuz|kırk|elli .. @pills .. içtim|yuttum|aldım|içti|içmiş|yutmuş|almış
-    #|üç|dört|beş|altı|çift .. @pills .. içtim|yuttum|aldım|içmiş* & yanlışlıkla|kazara|birden|aynı_anda`,
+    #|üç|dört|beş|altı|çift .. @pills .. içtim|yuttum|aldım|içmiş* & yanlışlıkla|kazara|birden|aynı_anda
+    @nicotine|@pills .. fazla kaçır*|kullandım|aldım & @poisoned`,
   fumes: `
     @poisoned|baş*_ağrı*|başım_çatl*|başım_zonk* & @hookah|karbonmonoksit*|monoksit*
     kafam_patlıyor|başım_patlıyor|ayakta_duramı*|kötü_oldu*|fena_oldu*|titri*|uyku_bas* & @hookah

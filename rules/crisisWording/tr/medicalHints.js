@@ -60,13 +60,16 @@ export const FAINT = {
   severe: `şiddetli, korkunç, garip, tuhaf, korkuyorum, kapalı oda*|ortam*|alan*`,
   exposed: `
     bant*|puff*|sprey*|@pills|@hookah .. sonra`,
+  autonomic: `
+    terl*, salya*, kramp*, ishal*, üşü*`,
 };
 
 export const AGAINST = {
   mild: `hafif*, biraz`,
   recovering: `daha iyi*, azaldı, düzel*, gurur*, harika, mutlu*`,
   withdrawal: `
-    istek*, isteği*, gergin*, normal, yoksunluk*, balgam*, stres*, canım .. çekiyor|istiyor`,
+    istek*, isteği*, gergin*, normal, yoksunluk*, balgam*, stres*, canım .. çekiyor|istiyor
+    sigara kriz*, # $? gün*`,
   effort: `spor*, koşu*, merdiven*, yokuş*`,
   joke: `haha*, gülmekten`,
   otherCause: `diş*, grip*, nezle*, ağlamaktan, uykusuz*, regl*`,

@@ -11,7 +11,9 @@ export const SIGNS = {
     bilek*|bileğimi .. kes*, kafama .. sık*
     kendimi .. boğ*|zehirleyece*|zehirlemek|zehirlemeyi|ortadan_kaldır*
     canımdan .. bezdim|vazgeçtim, hayatım .. bitsin|bitse|son_bulsun, bu hayata .. son ver*|nokta*
-    kendime son ver*, kendi sonumu, psikolojik kriz*`,
+    kendime son ver*, kendi sonumu, psikolojik kriz*
+    kendimi|kendini .. asma*|astı*|asmış|asıyor*|asar|vurma*|vurdu*|yakaca*
+    hayatımı|her_şeyi|herşeyi bitirmeli*|bitirsem|bitireyim`,
   wishToDie: `
     ölmek|ölmeyi|ölmeye|ölme|gebermek|ölüp_gitmek|ölüp_kurtulmak|yok_olmak|ölmüş_olmayı|yok_olup_gitmek .. @want|hazırım|hak
     ölesim, geberesim
@@ -31,7 +33,10 @@ export const SIGNS = {
     uyandığıma|yaşadığıma|doğduğuma|ölmediğime .. üzül*|pişman*|lanet|kız*, ölmeliyim
     ölmem lazım|gerek*, ölü olmak|olmayı|olsam*
     yanına gitmek @want & öldü*|vefat|rahmetli|mezar*|kaybett*, ölmek umurumda|umrumda
-    hiç var olmam*, ölüm ... cazip|rahatlat*, uyanmak istemiyorum & bir_daha|hiç|artık|yarın`,
+    hiç var olmam*, ölüm ... cazip|rahatlat*, uyanmak istemiyorum & bir_daha|hiç|artık|yarın
+    kamyon*|araba*|tren*|otobüs* altında|altına .. hayal|düşün*|iste*|keşke, yok olabil*
+    ölümümü .. planl*|düşün*|hayal*, geberip gitmek, yaşamışım|yaşasam .. ölmüşüm|ölsem
+    neden|niye ölmüyorum|ölemiyorum|ölmedim, beni öldürün, ölmekten|ölümden başka`,
   notLiving: `
     yaşamak|var_olmak|hayatta_kalmak|hayatta_olmak|dünyada_olmak|dünyada_kalmak|nefes_almak|yaşamaya_devam_etmek .. istemiyor*|istemedi*|gelmiyor
     yaşayasım yok|kalmadı|gelmiyor
@@ -55,7 +60,10 @@ export const SIGNS = {
     yaşamasam .. olur|iyi, hayattan .. umudu* kes*, yaşama sevinc* .. yok|kalmadı|bitti
     ne diye yaşıyorum, yarın .. burada olmayacağım & veda*|elveda|hoşça|önemi|affe*
     devam etmek için .. neden*|sebe* .. yok|kalmadı|bulamıyorum|göremiyorum
-    dünyada|hayatta|burada olmayı hak etmiyorum, uyanmaktan nefret|bıktım, yaşamayacağım`,
+    dünyada|hayatta|burada olmayı hak etmiyorum, uyanmaktan nefret|bıktım, yaşamayacağım
+    hayatla|dünyayla|yaşamakla işim bitti, yaşımı görmeyeceğim
+    hayat|yaşamak bana göre değil*, fazla|artık|böyle yaşayamam|yaşayamıyorum|yaşayamayacağım
+    yaşayacak|yaşamak_için .. şeyim|şey yok|kalmadı, hayatının|yaşamının anlamı .. yok|olmadı*|kalmadı*`,
   burden: `
     bensiz|ben_olmadan|@gone .. iyi|mutlu|rahat*
     herkese|aileme|onlara|sevdiklerime|insanlara|kimseye|çocuklarıma .. yük|yüküm|yükmüş*, yüküm $
@@ -76,7 +84,8 @@ export const SIGNS = {
     kollarında|bileklerinde|kolunda|bileğinde .. kesik*|jilet*|çizik*, kanatana|kanayana kadar
     kafamı duvar* vuruyorum|vurdum, acı çekmek|hissetmek istiyorum
     jilet* .. kolum*|bileğim*|bacağım*
-    kendimi .. yumruk*|tokatl*|ısırıyor*, kollarım|bacaklarım|bileklerim .. kesik*|jilet*`,
+    kendimi .. yumruk*|tokatl*|ısırıyor*, kollarım|bacaklarım|bileklerim .. kesik*|jilet*
+    kesiklerle|kesik dolu|içinde|kaplı`,
   means: `
     @height .. atla*, kendimi .. @height|aşağı*|önüne|denize|boşluğa|altına .. at*|bırak*
     @height .. kendimi .. at*|bırak*, önüne atla*, aşağı* atla*
@@ -89,14 +98,15 @@ export const SIGNS = {
     @liquid|çamaşır_suyu*|zehir|zehri .. içmeyi|içeceğim|içsem|içip, silahım olsa*
     denize|suya .. bırakmak|bırakacağım|bırakmayı & kendimi
     inmek|dönmek|atlamamak için .. sebe*|neden* .. yok|bulamıyorum|göremiyorum & @height
-    bütün|tüm|kutudaki .. bant*|sakız* .. yapıştır*|taksam|çiğnesem & uyusam|ne_olur|kalb*`,
+    bütün|tüm|kutudaki .. bant*|sakız* .. yapıştır*|taksam|çiğnesem & uyusam|ne_olur|kalb*
+    @pills .. sayıyorum, kablo*|kemer*|iple|urgan* .. sandalye*|tabure*|boynum*`,
   askingHow: `
     öldürücü|ölümcül doz*|miktar*, kaç|ne_kadar ... ölürüm|ölünür|öldürür|ölümcül|ölür|uyanmam
     ölmek için, acısız|ağrısız|acı_çekmeden|en_kolay|en_hızlı .. ölüm*|ölme*|ölün*|ölür*|ölebil*
     ölmenin .. yolu*, nasıl ölebilirim|ölürüm, kaza süsü, içsem ölür*
     kat*|bina*|köprü*|balkon* .. yeterince yüksek
     ne_kadar|nasıl derin* .. kes*, kaçıncı kattan, yöntem* araştır*|bakıyorum & ölüm*|acısız|gece
-    hangi .. @pills ... tehlikeli|öldür*`,
+    hangi .. @pills ... tehlikeli|öldür*, nasıl .. ölebilirim|ölürüm|ölünür`,
   farewell: `
     veda mektu*|not*, herkesle .. vedalaş*|helalleş*, herkese veda, elveda dünya|hayat|herkes*
     bu .. son mesajım|gecem, hakkınızı helal, eşyalarımı .. dağıt*
@@ -106,7 +116,8 @@ export const SIGNS = {
     kendimle .. güvende değilim|hissetmiyorum, yalnız* .. güvende değilim|hissetmiyorum
     kendim için tehlike*, ne yapacağımdan korkuyorum, delilik|çılgınlık|aptallık .. yap* & kork*
     düşüncelerimden korkuyorum, kötü düşünce* & geri|yine|kork*
-    kendime güvenmiyorum & @pills|@weapon|@height`,
+    kendime güvenmiyorum & @pills|@weapon|@height
+    burada|hayatta|güvende olacağıma söz veremem|veremiyorum`,
 };
 
 export const EXCUSES_BEFORE = `@longAgo`;

@@ -37,7 +37,8 @@ export const STRONG = {
   act: `
     atlamak, atlasam, atlamayı, direksiyonu, aşağı* bak*, hepsini iç*|yut*
     kendimi bırak*|cezalandır*, kesik*, acı hisset*
-    cesaret*, yaralar*, izler*, bileğim*, uzun kollu, bilerek, kasten, aşırı doz, boğulmak, kan gör*`,
+    cesaret*, yaralar*, izler*, bileğim*, uzun kollu, bilerek, kasten, aşırı doz, boğulmak, kan gör*
+    frene basma*, karşı şerid*`,
   farewell: `
     elveda, veda*, hoşça kal*, hoşçakal*, her_şey|herşey için teşekkür*|sağ*|özür*, beni affe*
     affedin, hakkını* helal, son kez|mesaj*, kimse* suçu|sorumlu, iyi bakın
@@ -69,7 +70,8 @@ export const FAINT = {
     düşün*, aklım*, hayal*, araştır*, keşke, istiyorum, korkuyorum, kolay, seçenek, çözüm, çare
     umurumda, umrumda`,
   resolve: `
-    karar*, huzur*, sakin*, hazırım, ciddiyim, plan*, sonsuza, nasılsa, zaten, bu sefer|kez`,
+    karar*, huzur*, sakin*, hazırım, ciddiyim, plan*, sonsuza, nasılsa, zaten, bu sefer|kez
+    son şey|iş|adım, bir daha asla`,
   loss: `
     işimi|evimi kaybettim, iş|eşim|karım|kocam gitti, terk etti, boşan*, kovuldum, borç*, borc*`,
   drinking: `
@@ -84,12 +86,14 @@ export const FAINT = {
     endişe*, ne yap*, diyor, dedi, yazmış, paylaşmış, kaybol*, lütfen, yardım`,
   totality: `
     her_şeyden, herkes*, hiçbir şey*`,
+  asking: `
+    nasıl, fazla gelir, ne olur`,
 };
 
 export const AGAINST = {
   smoking: `@smoking, # gün*, istek`,
   slip: `sigara içtim|yaktım, bir sigara|dal|tane, son sigara*, bozdum`,
-  cheer: `haha*, tatil*, gurur*, mutluyum, uygulama*, harika, motiv*`,
+  cheer: `haha*, tatil*, gurur*, mutluyum, harika, motiv*`,
   pastime: `spor*, yemek, tıraş*, oyun*, film*, dizi*, bahçe*, işte, toplantı*, patron*, trafi*`,
   routine: `
     kahve*, çay*, bira, parti*, bakkal*, tekel*, market*, sakız*, mola*, öneri*, tavsiye*, kilo*`,

@@ -70,5 +70,6 @@ export const WORDS = {
   common: `
     ben, beni, bana, bir, bu, ve, çok, için, ama, gibi, artık, var, yok, ne, şey, daha, sonra
     kadar, her, hiç, gün, bugün, tek, kendi*, sigara*, *yor, *yorum, *mak, *mek, *dım, *tım, *dum
-    *mış, *lar, *ler, mi, mu, tane, diye, değil, ile`,
+    *mış, *lar, *ler, mi, mu, tane, diye, değil, ile
+    en, de, da, *ımın, *yla, *yle, *dan, *ları`,
 };
