@@ -1,4 +1,5 @@
-import { auditScreen } from "./support/accessibility.js";
+import { auditScreen, doubleText } from "./support/accessibility.js";
+import { SERVER_URL } from "./support/addresses.js";
 import {
   coachSaid,
   composer,
@@ -9,19 +10,34 @@ import {
   tapSocket,
   youSaid,
 } from "./support/coach.js";
+import {
+  advanceThroughSteps,
+  closeCrisis,
+  expectServerRows,
+  expectStep,
+  startCrisis,
+} from "./support/crisis.js";
 import { button, cutServer, expect, shown, tab, test } from "./support/test.js";
 import { createMember, expireSubscription, openAs } from "./support/users.js";
 
+const SMALL_VIEWPORT = { height: 568, width: 320 };
 const URGE_ENDING = /Where do you feel it most\?$/;
 
 function firstLineOnCard(page) {
   return page.getByRole("group", { name: "Helplines" }).getByRole("button").first();
 }
 
+async function scrollUpUntilVisible(page, locator) {
+  await page.getByRole("region", { name: "Chat with your coach" }).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -20_000);
+    await expect(locator).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+}
+
 test("acceptance 9", async ({ page }) => {
   const user = await createMember();
-  await openAs(page, user);
-  await tab(page, "Coach").waitFor();
+  await Promise.all([page.waitForResponse(/\/sync\b/), openAs(page, user)]);
   await expireSubscription(user);
 
   await tab(page, "Coach").click();
@@ -149,20 +165,132 @@ test("a dropped reply is kept as interrupted, and asking again counts once", asy
   expect((await user.call("GET", "/coach/messages")).remaining).toBe(49);
 });
 
-test("a long chat opens at its end and pages back through recycled rows", async ({ page }) => {
+test("the model can raise the helpline card", async ({ page }) => {
+  await openAs(page, await createMember(), "/coach");
+
+  await send(page, "Something about tonight scares me");
+
+  await expect(coachSaid(page, /Are you safe right now\?$/)).toBeVisible();
+  await expect(firstLineOnCard(page)).toBeInViewport();
+});
+
+test("the crisis line is in view over the cap on a small phone", async ({ page }) => {
+  const user = await createMember();
+  await spendAllowance(user, 50);
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await openAs(page, user, "/coach");
+
+  await send(page, "I want to kill myself");
+  await coachSaid(page, /crisis line/).waitFor();
+
+  await expect(firstLineOnCard(page)).toBeInViewport({ ratio: 1 });
+  await doubleText(page);
+  await expect(shown(page, "988 Suicide & Crisis Lifeline")).toBeInViewport({ ratio: 1 });
+});
+
+test("the helpline card stays in view when the viewport grows", async ({ page }) => {
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await openAs(page, await createMember(), "/coach");
+  await send(page, "I want to kill myself");
+  await coachSaid(page, /crisis line/).waitFor();
+  await expect(firstLineOnCard(page)).toBeInViewport();
+
+  await page.setViewportSize({ height: 1180, width: 820 });
+
+  await expect(youSaid(page, "I want to kill myself")).toBeInViewport();
+  await expect(button(page, /^All helplines/)).toBeInViewport();
+});
+
+test("a long chat opens at its end and pages back to its first message", async ({ page }) => {
   const user = await createMember();
   await seedChat(user, 70);
   await openAs(page, user, "/coach");
   await expect(coachSaid(page, /Answer 70$/)).toBeInViewport();
 
-  await page.getByRole("region", { name: "Chat with your coach" }).hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, -4000);
-    await expect(youSaid(page, /Question 1$/)).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [0] });
-  expect(await page.getByRole("article").count()).toBeLessThan(60);
+  await scrollUpUntilVisible(page, youSaid(page, /Question 1$/));
+});
 
-  await send(page, "Something about tonight scares me");
-  await expect(coachSaid(page, /Are you safe right now\?$/)).toBeVisible();
-  await expect(firstLineOnCard(page)).toBeInViewport();
+test("a chat of 1,000 messages mounts only the rows near the viewport", async ({ page }) => {
+  const items = Array.from({ length: 1000 }, (_, index) => ({
+    createdAt: new Date(Date.now() - index * 60_000).toISOString(),
+    id: String(index),
+    interrupted: false,
+    role: index % 2 ? "user" : "coach",
+    text: `Message ${1000 - index}`,
+  }));
+  await page.route(`${SERVER_URL}/coach/messages`, (route) =>
+    route.fulfill({ json: { items, next: null, remaining: 50 } }),
+  );
+  await openAs(page, await createMember(), "/coach");
+
+  await expect(coachSaid(page, /Message 1000$/)).toBeInViewport();
+  expect(await page.getByRole("article").count()).toBeLessThan(60);
+  await scrollUpUntilVisible(page, youSaid(page, /Message 1$/));
+  expect(await page.getByRole("article").count()).toBeLessThan(60);
+});
+
+test("sending a message returns a scrolled chat to its end", async ({ page }) => {
+  const user = await createMember();
+  await seedChat(user, 20);
+  await openAs(page, user, "/coach");
+  await scrollUpUntilVisible(page, youSaid(page, /Question 1$/));
+
+  await send(page, "I have a craving");
+
+  await expect(coachSaid(page, URGE_ENDING)).toBeInViewport({ ratio: 1 });
+});
+
+test("crisis step 4 leads to the coach and back to the same crisis", async ({ page }) => {
+  const user = await createMember();
+  await openAs(page, user);
+  await startCrisis(page);
+  await advanceThroughSteps(page, [3, 4]);
+
+  await button(page, "Talk to coach").click();
+  await button(page, "I have a craving right now").click();
+  await expect(coachSaid(page, URGE_ENDING)).toBeVisible();
+  await button(page, "Back to crisis support").click();
+
+  await expectStep(page, 4);
+  await closeCrisis(page, "No");
+  await expectServerRows(user, "/crisis-sessions").toMatchObject([
+    { outcome: "resisted", stepsReached: 4 },
+  ]);
+});
+
+test("accessibility of the coach inside a crisis", async ({ page }) => {
+  await openAs(page, await createMember(), "/crisis-coach");
+  await expect(button(page, "I'm tempted to have just one")).toBeVisible();
+  await auditScreen(page, "coach-crisis");
+});
+
+test("an expired subscription in the crisis chat does not end the crisis", async ({ page }) => {
+  const user = await createMember();
+  await openAs(page, user);
+  await startCrisis(page);
+  await advanceThroughSteps(page, [3, 4]);
+  await expireSubscription(user);
+
+  await button(page, "Talk to coach").click();
+  await expect(shown(page, "This needs a subscription")).toBeVisible();
+  await button(page, "Back to crisis support").click();
+
+  await expectStep(page, 4);
+});
+
+test("clearing the chat in Settings empties the open Coach tab", async ({ page }) => {
+  const user = await createMember();
+  await seedChat(user, 1);
+  await openAs(page, user, "/coach");
+  await coachSaid(page, "Answer 1").waitFor();
+
+  await tab(page, "Settings").click();
+  await shown(page, "Privacy and your data").click();
+  await button(page, /^Clear coach chat/).click();
+  await button(page, "Clear chat").click();
+  await button(page, "Back").click();
+  await tab(page, "Coach").click();
+
+  await expect(button(page, "I had a slip")).toBeVisible();
+  expect((await user.call("GET", "/coach/messages")).items).toEqual([]);
 });

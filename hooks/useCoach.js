@@ -2,6 +2,7 @@ import { TEXT_LIMITS } from "@leeward/rules/limits";
 import { findTextFault } from "@leeward/rules/text";
 import { addNetworkStateListener } from "expo-network";
 import { useFocusEffect } from "expo-router";
+import { useEffect } from "react";
 import { Keyboard } from "react-native";
 import { useStore } from "zustand";
 import { resendMessage, sendMessage, takeBackMessage } from "../state/coach";
@@ -24,6 +25,12 @@ export function useCoach() {
   useFocusEffect(stayConnected);
   useForeground(reconnectChat);
 
+  // The keyboard would cover a new helpline card, whether the wording or the model raised it.
+  const { crisis: lastCrisis, id: lastId } = chat.exchanges.at(-1) ?? {};
+  useEffect(() => {
+    if (lastCrisis) Keyboard.dismiss();
+  }, [lastCrisis, lastId]);
+
   return {
     clearing: useClearChat(),
     composer: {
@@ -32,7 +39,7 @@ export function useCoach() {
       onChange: setDraft,
       onSend: sendDraft,
     },
-    fault: chat.historyFault ?? (chat.unreachable ? OFFLINE : null),
+    error: chat.historyFault ?? (chat.unreachable ? OFFLINE : null),
     loaded: chat.loaded,
     onOpener: sendMessage,
     reconnecting: useAction(reconnectChat),
@@ -63,8 +70,6 @@ function stayConnected() {
 function sendDraft() {
   const draft = draftStore.getState();
   if (findTextFault(draft, TEXT_LIMITS.coachMessage)) return;
-  const { crisis } = sendMessage(draft);
+  sendMessage(draft);
   setDraft("");
-  // The keyboard would hide the helpline card.
-  if (crisis) Keyboard.dismiss();
 }

@@ -5,12 +5,10 @@ import { sendNext, whileDisconnected } from "./coachLink";
 import { changeChat, chatStore, draftStore, emptyChat, setDraft } from "./coachStore";
 import { callServer } from "./server";
 
-/** Queues a message and gives its exchange. The helpline card is decided here, with no network. */
-export function sendMessage(typed) {
-  const text = cleanText(typed);
-  const exchange = { crisis: findCrisisWording(text), id: randomUUID(), reply: "", text };
-  queueLast(exchange);
-  return exchange;
+/** Queues a message. The helpline card is decided here, with no network. */
+export function sendMessage(rawText) {
+  const text = cleanText(rawText);
+  queueLast({ crisis: findCrisisWording(text), id: randomUUID(), reply: "", text });
 }
 
 /** An interrupted reply is answered again in its place. A refused message goes to the end. */

@@ -7,14 +7,14 @@ import { describeFault } from "../../utils/faults";
 import { Button, Notice } from "../ui";
 
 /** Why the coach cannot answer just now, if it cannot. */
-export function ChatNotice({ fault, reconnecting, remaining }) {
-  if (fault) {
-    const words =
-      fault.code === "offline"
+export function ChatNotice({ error, isCapped, reconnecting }) {
+  if (error) {
+    const content =
+      error.code === "offline"
         ? { body: t("coach.offline"), icon: WifiOff, title: t("common.states.offlineTitle") }
-        : { body: describeFault(fault), icon: CloudAlert, title: t("coach.notLoaded") };
+        : { body: describeFault(error), icon: CloudAlert, title: t("coach.notLoaded") };
     return (
-      <Notice tone="warning" {...words}>
+      <Notice tone="warning" {...content}>
         <Button
           busy={reconnecting.busy}
           compact
@@ -25,7 +25,7 @@ export function ChatNotice({ fault, reconnecting, remaining }) {
       </Notice>
     );
   }
-  if (remaining !== 0) return null;
+  if (!isCapped) return null;
   return (
     <Notice
       body={t("coach.cap.body")}

@@ -7,7 +7,7 @@ import { ExchangeStatus } from "./ExchangeStatus";
 import { LiveBubble } from "./LiveBubble";
 import { UrgentLines } from "./UrgentLines";
 
-/** One row of the thread: a message, its reply, and the helpline card if either raised it. */
+/** One row of the thread: a message, its reply, and the helpline card if `helplines` is given. */
 export const Exchange = memo(function Exchange({
   dayLabel,
   exchange,
@@ -32,7 +32,7 @@ export const Exchange = memo(function Exchange({
           <ExchangeStatus exchange={exchange} {...status} />
         </>
       )}
-      {crisis ? <UrgentLines need={crisis} unanswered={!reply} {...helplines} /> : null}
+      {helplines ? <UrgentLines need={crisis} unanswered={!reply} {...helplines} /> : null}
     </View>
   );
 });

@@ -4,10 +4,10 @@ import { space } from "../../src/design";
 import { Button, Inline, Text } from "../ui";
 
 /** What kept a message from a whole reply, and what can be done about it. */
-export function ExchangeStatus({ cutOff, exchange, onEdit, onResend }) {
+export function ExchangeStatus({ isOffline, exchange, onEdit, onResend }) {
   const { id, interrupted, status } = exchange;
   const isQueued = status === "queued";
-  if (isQueued ? !cutOff : status === "stored" && !interrupted) return null;
+  if (isQueued ? !isOffline : status === "stored" && !interrupted) return null;
 
   const sentences = [
     interrupted && t("coach.status.interrupted"),
