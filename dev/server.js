@@ -9,7 +9,7 @@ import { createPushRecorder } from "./server/pushRecorder.js";
 import { devReceipts } from "./server/receipts.js";
 import { seedDatabase } from "./server/seed.js";
 import { readDevSettings } from "./server/settings.js";
-import { explainStartFault } from "./server/startFaults.js";
+import { describeStartError } from "./server/startErrors.js";
 
 const LOCAL_PAGE = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 
@@ -43,6 +43,6 @@ try {
   console.log(`Leeward's server is at http://${settings.host}:${server.port}`);
   process.send?.("listening");
 } catch (error) {
-  console.error(explainStartFault(error, DEV_DATABASE_URL) ?? error);
+  console.error(describeStartError(error, DEV_DATABASE_URL) ?? error);
   process.exit(1);
 }

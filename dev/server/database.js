@@ -32,10 +32,14 @@ export async function createDatabase(url) {
 }
 
 export async function dropDatabase(url) {
+  const maintenanceUrl = databaseBeside("postgres", url);
+  // WITH (FORCE) fails while autovacuum is connected, unless the role has pg_signal_backend.
   await run(
-    databaseBeside("postgres", url),
-    `drop database if exists ${quotedNameOf(url)} with (force)`,
+    maintenanceUrl,
+    `select pg_terminate_backend(pid) from pg_stat_activity
+     where datname = ${pg.escapeLiteral(databaseNameOf(url))} and usename = current_user`,
   );
+  await run(maintenanceUrl, `drop database if exists ${quotedNameOf(url)}`);
 }
 
 function quotedNameOf(url) {
