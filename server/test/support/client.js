@@ -76,6 +76,12 @@ export async function newMember(url) {
   return member;
 }
 
+export async function createModerator(url, query) {
+  const moderator = await signIn(url);
+  await query("update users set staff = true where id = $1", moderator.id);
+  return moderator;
+}
+
 export async function readAllPages(client, path) {
   const items = [];
   for (let cursor = ""; cursor !== null;) {

@@ -1,11 +1,20 @@
 import { randomBytes } from "node:crypto";
 import { createDatabase, databaseBeside } from "../../../dev/server/database.js";
 
+export function generateScratchDatabaseUrl() {
+  return databaseBeside(`leeward_server_${randomBytes(6).toString("hex")}`);
+}
+
 /** Creates an empty database beside the development one. Whoever asks for it drops it. */
 export async function createScratchDatabase() {
-  const url = databaseBeside(`leeward_server_${randomBytes(6).toString("hex")}`);
+  const url = generateScratchDatabaseUrl();
   await createDatabase(url);
   return url;
+}
+
+/** Returns `query(text, ...values)`, which runs on `client` and resolves to the result rows. */
+export function createQueryFunction(client) {
+  return async (text, ...values) => (await client.query(text, values)).rows;
 }
 
 /** Every row of every table, as text, by the table's name. */

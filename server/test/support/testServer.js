@@ -6,8 +6,8 @@ import { devReceipts } from "../../../dev/server/receipts.js";
 import { readDevSettings } from "../../../dev/server/settings.js";
 import { migrateDatabase } from "../../db/migrate.js";
 import { startServer } from "../../start.js";
-import { createClient, signIn } from "./client.js";
-import { createScratchDatabase } from "./scratchDatabase.js";
+import { createClient, createModerator } from "./client.js";
+import { createScratchDatabase, createQueryFunction } from "./scratchDatabase.js";
 import { createScriptedModel } from "./scriptedModel.js";
 
 /** A server in this process, on a scratch database, for the tests of one file. */
@@ -40,15 +40,7 @@ export async function startTestServer(variables) {
     await dropDatabase(databaseUrl);
   });
 
-  async function query(text, ...values) {
-    return (await db.$client.query(text, values)).rows;
-  }
-
-  async function newModerator() {
-    const moderator = await signIn(url);
-    await query("update users set staff = true where id = $1", moderator.id);
-    return moderator;
-  }
+  const query = createQueryFunction(db.$client);
 
   function endSubscription({ id }) {
     return query(
@@ -63,7 +55,7 @@ export async function startTestServer(variables) {
     databaseUrl,
     db,
     endSubscription,
-    newModerator,
+    newModerator: () => createModerator(url, query),
     origin,
     query,
     url,
