@@ -121,6 +121,17 @@ test("a tap on a milestone reminder opens that milestone", async ({ page }) => {
   await expect(page.getByRole("heading", { level: 1, name: /circulation/i })).toBeVisible();
 });
 
+test("a tap on the heads-up returns from a stacked screen to the plan", async ({ page }) => {
+  await openAs(page, await createMember());
+  await button(page, /^Today's ritual/).click();
+  await button(page, "Save check-in").waitFor();
+
+  await tapNotification(page, { route: "/journey?view=plan" });
+
+  await expect(tab(page, "Plan")).toHaveAttribute("aria-selected", "true");
+  await expect(page.getByText("Save check-in")).not.toBeAttached();
+});
+
 test("a tap that launches the app opens the ritual", async ({ page }) => {
   await openWithReminders(page, await createMember());
 

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useServices } from "../context/ServicesContext";
-import { isNoticeRoute } from "../notifications/notices";
+import { isNoticeRoute, isTabRoute } from "../notifications/notices";
 import { accountStore } from "../state/accountStore";
 import { useClock } from "../state/clock";
 import { useLocal } from "../state/local";
@@ -66,7 +66,10 @@ function useDeviceTokenSync(push, isMember, permission) {
 
 function useNotificationNavigation(push, isMember) {
   const onOpen = useEffectEvent((route) => {
-    if (isMember && isNoticeRoute(route)) router.navigate(route);
+    if (!isMember || !isNoticeRoute(route)) return;
+    // From a stacked screen, navigate() would mount a second tab navigator above it.
+    if (isTabRoute(route) && router.canDismiss()) router.dismissTo(route);
+    else router.navigate(route);
   });
   useEffect(() => push.onOpen(onOpen), [push]);
 }

@@ -23,3 +23,7 @@ export function noticeFor({ kind, milestoneId }) {
 export function isNoticeRoute(route) {
   return Object.values(ROUTES).includes(route);
 }
+
+export function isTabRoute(route) {
+  return route === ROUTES.headsUp || route === ROUTES.posts;
+}
