@@ -38,7 +38,6 @@ export default function PaywallScreen() {
         subtitle={t(lapsed ? "paywall.lapsed" : "paywall.intro")}
         title={t("paywall.title")}
       />
-      <Benefits />
       {plans === null ? <Loading /> : null}
       {chosen ? <PlanChoice chosen={chosen} onChoose={choose} plans={plans} /> : null}
       {plans?.length === 0 ? (
@@ -50,6 +49,7 @@ export default function PaywallScreen() {
           title={t("paywall.unavailableTitle")}
         />
       ) : null}
+      <Benefits />
     </Screen>
   );
 }
