@@ -9,8 +9,10 @@ const server = fork(new URL("../../dev/server.js", import.meta.url), {
   env: { ...process.env, DATABASE_URL, MODEL_URL: undefined, PORT: SERVER_PORT },
 });
 server.on("exit", (code) => process.exit(code));
+process.on("SIGTERM", () => server.kill());
 const listening = once(server, "message");
 
 if (!process.env.REUSE_EXPORT) exportPreview();
 await listening;
 await servePreview(SERVER_PORT + 1);
+process.send?.("ready");
