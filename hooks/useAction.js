@@ -2,24 +2,24 @@ import { useRef, useState } from "react";
 import { describeFault } from "../utils/faults";
 
 /**
- * Wraps something a tap starts. A second tap while it runs is ignored, and a fault becomes a
- * sentence in `error`, `retryable` if the server was away. `run` resolves to whether it succeeded.
+ * Wraps an async `action`. `run` is ignored while `busy`, and resolves to whether `action` succeeded.
+ * `error` is the message for the user, and `retryable` is true if the server was unreachable.
  */
 export function useAction(action) {
   const [busy, setBusy] = useState(false);
-  const [fault, setFault] = useState(null);
+  const [error, setError] = useState(null);
   const running = useRef(false);
 
   async function run(...args) {
     if (running.current) return false;
     running.current = true;
     setBusy(true);
-    setFault(null);
+    setError(null);
     try {
       await action(...args);
       return true;
-    } catch (thrown) {
-      setFault(thrown);
+    } catch (actionError) {
+      setError(actionError);
       return false;
     } finally {
       running.current = false;
@@ -29,9 +29,10 @@ export function useAction(action) {
 
   return {
     busy,
-    clearError: () => setFault(null),
-    error: fault && describeFault(fault),
-    retryable: ["offline", "unavailable"].includes(fault?.code),
+    clearError: () => setError(null),
+    error: error && describeFault(error),
+    errorCode: error?.code,
+    retryable: ["offline", "unavailable"].includes(error?.code),
     run,
   };
 }
