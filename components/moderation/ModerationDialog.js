@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { t } from "../../locales";
-import { Confirm, Sheet } from "../ui";
+import { Confirm, Sheet, Text } from "../ui";
 import { ReasonForm } from "./ReasonForm";
 
 /** Confirms `action` ("reject", "remove" or "bar") on `item`. Renders nothing without an `item`. */
@@ -11,6 +11,9 @@ export function ModerationDialog({ action, item, onClose, submit }) {
 
   return (
     <Sheet onClose={onClose} title={t(`moderation.dialogTitles.${action}`)}>
+      <Text numberOfLines={2} tone="faint" variant="label">
+        {item.text}
+      </Text>
       {action === "bar" ? (
         <Confirm
           action={submit}

@@ -4,7 +4,7 @@ import Flag from "lucide-react-native/icons/flag";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { StyleSheet } from "react-native";
 import { t } from "../../locales";
-import { Byline, Quote } from "../community";
+import { Byline, ParentQuote } from "../community";
 import { Button, Card, IconButton, Inline, Pill, Text } from "../ui";
 
 export function QueueCard({ disabled, item, now, onDecide, onOpenDialog }) {
@@ -23,7 +23,7 @@ export function QueueCard({ disabled, item, now, onDecide, onOpenDialog }) {
           />
         )}
       </Byline>
-      {item.parent ? <Quote post={item.parent} /> : null}
+      {item.parent ? <ParentQuote post={item.parent} /> : null}
       <Text selectable>{item.text}</Text>
       {flags.length > 0 ? (
         <Inline>
