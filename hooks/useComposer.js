@@ -2,11 +2,9 @@ import { findCrisisWording } from "@leeward/rules/crisisWording";
 import { TEXT_LIMITS } from "@leeward/rules/limits";
 import { router, useLocalSearchParams, useNavigation } from "expo-router";
 import { useState } from "react";
-import { t } from "../locales";
 import { getPostPath, rulesAcceptedRecord, submitPost } from "../state/community";
 import { saveLocal, useLocal } from "../state/local";
 import { useSynced } from "../state/synced";
-import { ExplainedError } from "../utils/faults";
 import { goBack } from "../utils/navigation";
 import { getTextError } from "../utils/textError";
 import { useAction } from "./useAction";
@@ -35,7 +33,7 @@ export function useComposer() {
     setTextError(validationError);
     if (validationError) return;
 
-    await submitPost(draft, parentId).catch(explainSubmitError);
+    await submitPost(draft, parentId);
     setIsSubmitted(true);
     // The helpline card stays open, and a slow response must not close a screen opened since.
     if (!detectedKind && navigation.isFocused()) closeComposer();
@@ -64,8 +62,4 @@ export function useComposer() {
     isSubmitted,
     submit,
   };
-}
-
-function explainSubmitError(error) {
-  throw error.code === "offline" ? new ExplainedError(t("community.composer.offline")) : error;
 }

@@ -1,5 +1,6 @@
 import { useLocalSearchParams, useNavigation } from "expo-router";
-import { getPostPath, OWN_POSTS_PATH } from "../state/community";
+import { FEED_PATH, getPostPath, OWN_POSTS_PATH } from "../state/community";
+import { findListItem } from "../state/queries";
 import { goBack } from "../utils/navigation";
 import { useCurrentMinute } from "./useCurrentMinute";
 import { usePagedList } from "./usePagedList";
@@ -13,7 +14,9 @@ export function useThread() {
   const { id: postId } = useLocalSearchParams();
   const navigation = useNavigation();
   const postPath = getPostPath(postId);
-  const { data: post, error: postError } = useServerResource(postPath);
+  const { data: post, error: postError } = useServerResource(postPath, {
+    placeholderData: () => findListItem(FEED_PATH, postId),
+  });
   const replies = usePagedList(`${postPath}/replies`, [postPath, OWN_POSTS_PATH]);
   const ownPosts = usePagedList(OWN_POSTS_PATH).items ?? [];
   const error = postError ?? replies.error;

@@ -27,6 +27,8 @@ export function getListOptions(path) {
     queryFn: ({ pageParam: cursor }) =>
       callServer("GET", cursor ? `${path}${separator}cursor=${cursor}` : path),
     queryKey: ["list", path],
+    // FlashList fires onEndReached again only for a new `data` array, also after an unchanged refetch.
+    structuralSharing: false,
   });
 }
 
@@ -52,8 +54,7 @@ export function refetchStaleQueries() {
 export async function removeListItem(pathPrefix, itemId) {
   const queries = queryClient.getQueryCache().findAll({
     predicate: (query) =>
-      hasPathPrefix(query, pathPrefix) &&
-      getListItems(query.state.data)?.some((item) => item.id === itemId),
+      hasPathPrefix(query, pathPrefix) && findListItem(query.queryKey[1], itemId),
     queryKey: ["list"],
   });
 
@@ -70,6 +71,12 @@ export async function removeListItem(pathPrefix, itemId) {
     // The server may have newer items, so only it can confirm that the list is empty.
     if (getListItems(list).length === 0) queryClient.resetQueries({ queryKey });
   }
+}
+
+/** The cached copy of `itemId` from the list at `path`, or undefined. */
+export function findListItem(path, itemId) {
+  const list = queryClient.getQueryData(getListOptions(path).queryKey);
+  return getListItems(list)?.find((item) => item.id === itemId);
 }
 
 /** The items of all loaded pages, or undefined while `list` is undefined. */

@@ -41,7 +41,7 @@ export default function ComposeScreen() {
     <Button label={t("common.done")} onPress={closeComposer} />
   ) : (
     <>
-      <ErrorText>{submit.error}</ErrorText>
+      <ErrorText>{submit.errorCode === "offline" ? strings.offline : submit.error}</ErrorText>
       <Button
         busy={submit.busy}
         label={submit.retryable ? t("common.retry") : strings.submit}
@@ -52,7 +52,7 @@ export default function ComposeScreen() {
 
   return (
     // A new `key` resets the scroll offset and closes the keyboard, so the helplines are visible.
-    <Screen footer={footer} key={crisisKind ?? "form"}>
+    <Screen footer={footer} key={`${crisisKind}:${isSubmitted}`}>
       <PageHeader back title={isSubmitted ? strings.submittedTitle : formTitle} />
       {barred ? (
         <Notice

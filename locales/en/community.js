@@ -17,7 +17,7 @@ export const community = {
   writePost: "Write a post",
   replyCount: { one: "1 reply", other: "%{count} replies", zero: "Reply" },
   replyTo: "In reply to %{author}",
-  openThread: "See the conversation",
+  openThread: "See the thread",
   statuses: {
     approved: "Published",
     pending: "Pending review",
@@ -26,7 +26,7 @@ export const community = {
   },
   reason: "Reason: %{reason}",
   thread: {
-    title: "Conversation",
+    title: "Thread",
     replies: "Replies",
     writeReply: "Write a reply",
     missing: {
