@@ -1,6 +1,6 @@
 import { defineConfig } from "@playwright/test";
 import { APP_URL } from "./e2e/support/addresses.js";
-import { findChromium } from "./e2e/support/chromium.js";
+import { CHROMIUM_ARGS, findChromium } from "./e2e/support/chromium.js";
 
 export default defineConfig({
   expect: { timeout: 10_000 },
@@ -13,7 +13,7 @@ export default defineConfig({
     actionTimeout: 15_000,
     baseURL: APP_URL,
     launchOptions: {
-      args: ["--use-fake-device-for-media-stream", "--deny-permission-prompts"],
+      args: [...CHROMIUM_ARGS, "--use-fake-device-for-media-stream", "--deny-permission-prompts"],
       executablePath: findChromium(),
     },
     locale: "en-US",
