@@ -1,53 +1,47 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useServices } from "../context/ServicesContext";
 import { runWithSystemUi } from "../state/lock";
+import { invalidateQueries } from "../state/queries";
 import { callServer } from "../state/server";
 import { explainWith } from "../utils/faults";
 import { useAction } from "./useAction";
-import { useReconnect } from "./useReconnect";
+import { useServerResource } from "./useServerResource";
 
-/** `items` is null until the list has loaded, and `add` is null on a phone without passkeys. */
+const PASSKEYS_PATH = "/auth/passkeys";
+
+/** `items` is undefined until the list has loaded. `addPasskey` is null where it is unsupported. */
 export function usePasskeys() {
   const { passkeys } = useServices();
-  const [items, setItems] = useState(null);
-  const [fault, setFault] = useState(null);
-  const [removingId, setRemovingId] = useState(null);
+  const { data, error, refetch } = useServerResource(PASSKEYS_PATH);
+  const [idToRemove, setIdToRemove] = useState(null);
 
-  useEffect(() => {
-    if (!fault) callServer("GET", "/auth/passkeys").then((list) => setItems(list.items), setFault);
-  }, [fault]);
-
-  function retry() {
-    setFault(null);
-  }
-  useReconnect(retry);
-
-  const add = useAction(async () => {
+  const addPasskey = useAction(async () => {
     const options = await callServer("POST", "/auth/passkey/register-options");
     const response = await runWithSystemUi(() => passkeys.create(options)).catch(
       explainWith("settings.passkeys.notAdded"),
     );
     if (!response) return;
-    const added = await callServer("POST", "/auth/passkey/register", { response });
-    setItems((known) => [...known, added]);
+    await callServer("POST", "/auth/passkey/register", { response });
+    await invalidateQueries(PASSKEYS_PATH);
   });
 
-  const remove = useAction(async () => {
-    await callServer("DELETE", `/auth/passkeys/${removingId}`);
-    setItems((known) => known.filter(({ id }) => id !== removingId));
-    setRemovingId(null);
+  const removePasskey = useAction(async () => {
+    await callServer("DELETE", `${PASSKEYS_PATH}/${idToRemove}`);
+    await invalidateQueries(PASSKEYS_PATH);
+    setIdToRemove(null);
   });
 
   return {
-    add: passkeys?.isSupported() ? add : null,
-    askToRemove(id) {
-      add.clearError();
-      remove.clearError();
-      setRemovingId(id);
+    addPasskey: passkeys?.isSupported() ? addPasskey : null,
+    confirmRemoval(id) {
+      addPasskey.clearError();
+      removePasskey.clearError();
+      setIdToRemove(id);
     },
-    fault,
-    items,
-    removal: removingId && { action: remove, onCancel: () => setRemovingId(null) },
-    retry,
+    // After a failed refetch, the cached list could omit a passkey that signs in.
+    items: error ? undefined : data?.items,
+    loadError: error,
+    reloadList: () => refetch(),
+    removalDialog: idToRemove && { action: removePasskey, onCancel: () => setIdToRemove(null) },
   };
 }

@@ -21,7 +21,7 @@ export const settings = {
   },
   amount: {
     title: "Daily amount",
-    subtitle: "What an ordinary day was before you stopped. Life gained is worked out from it.",
+    subtitle: "How much you had before you stopped. Life gained is worked out from it.",
   },
   cost: {
     subtitle: "Money saved is worked out from this, all the way back to your quit date.",
@@ -98,7 +98,7 @@ export const settings = {
     policyLink: "What we keep, and why",
     exportTitle: "Take a copy",
     export: "Export my data",
-    exportDetail: "One JSON file of all that our server holds about you",
+    exportDetail: "All that our server holds, as one JSON file",
     exporting: "Gathering your data",
     removeTitle: "Remove",
     clearChat: "Clear coach chat",

@@ -13,18 +13,18 @@ import { usePasskeys } from "../../../hooks/usePasskeys";
 import { t } from "../../../locales";
 
 export default function PasskeysScreen() {
-  const { add, askToRemove, fault, items, removal, retry } = usePasskeys();
+  const { addPasskey, confirmRemoval, items, loadError, reloadList, removalDialog } = usePasskeys();
   return (
     <Screen
       footer={
-        add && items ? (
+        addPasskey && items ? (
           <>
-            <ErrorText>{add.error}</ErrorText>
+            <ErrorText>{addPasskey.error}</ErrorText>
             <Button
-              busy={add.busy}
+              busy={addPasskey.busy}
               icon={Plus}
               label={t("settings.passkeys.add")}
-              onPress={add.run}
+              onPress={addPasskey.run}
             />
           </>
         ) : null
@@ -35,17 +35,17 @@ export default function PasskeysScreen() {
         subtitle={t("settings.passkeys.subtitle")}
         title={t("settings.passkeys.title")}
       />
-      {add ? null : <Notice body={t("settings.passkeys.unsupported")} />}
-      {fault ? <FaultState fault={fault} onRetry={retry} /> : null}
-      {items ? <PasskeyList items={items} onRemove={askToRemove} /> : null}
-      {fault || items ? null : <Loading />}
-      {removal ? (
+      {addPasskey ? null : <Notice body={t("settings.passkeys.unsupported")} />}
+      {loadError ? <FaultState fault={loadError} onRetry={reloadList} /> : null}
+      {items ? <PasskeyList items={items} onRemove={confirmRemoval} /> : null}
+      {loadError || items ? null : <Loading />}
+      {removalDialog ? (
         <ConfirmSheet
           body={t("settings.passkeys.removeBody")}
           danger
           label={t("settings.passkeys.remove")}
           title={t("settings.passkeys.removeTitle")}
-          {...removal}
+          {...removalDialog}
         />
       ) : null}
     </Screen>
