@@ -29,7 +29,8 @@ export function usePlanEditor({ getChanges, isDirty, removalChanges }) {
   return {
     dialog,
     discardAction: useAction(closeEditor),
-    onChangeDialog: setDialog,
+    onCloseDialog: () => setDialog(null),
+    onRequestRemoval: () => setDialog("remove"),
     removeAction: useAction(() => saveChanges(removalChanges)),
     saveAction: useAction(() => saveChanges(getChanges())),
   };

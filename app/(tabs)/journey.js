@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from "expo-router";
+import { useEffect, useRef } from "react";
 import { MilestoneTimeline } from "../../components/health";
 import { PlanView } from "../../components/plan";
 import { ProgressView } from "../../components/progress";
@@ -13,8 +14,15 @@ const VIEWS = ["health", "progress", "plan"];
 export default function JourneyScreen() {
   const params = useLocalSearchParams();
   const view = VIEWS.includes(params.view) ? params.view : "health";
+  const scrollRef = useRef(null);
+
+  // A link can change `view` while this screen is mounted and scrolled down.
+  useEffect(() => {
+    scrollRef.current.scrollTo({ animated: false, y: 0 });
+  }, [view]);
+
   return (
-    <Screen tabbed>
+    <Screen scrollRef={scrollRef} tabbed>
       <PageHeader title={t("journey.title")} />
       <Segmented
         onChange={(value) => router.setParams({ view: value })}

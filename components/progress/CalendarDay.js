@@ -8,7 +8,7 @@ import { Text, Touchable } from "../ui";
 import { buildMarkerStyles } from "./calendarStyles";
 
 const STATUS_TONES = {
-  free: "sage",
+  free: "onAccent",
   inProgress: "text",
   quitDay: "sage",
   slip: "warning",
@@ -33,7 +33,11 @@ export function CalendarDay({ onPress, summary: { checkIn, day, status }, today 
         <Text tone={STATUS_TONES[status]} variant="labelStrong">
           {formatNumber(dayOfMonth(day))}
         </Text>
-        {checkIn ? <View style={[markerStyles.checkIn, styles.dot]} /> : null}
+        {checkIn ? (
+          <View
+            style={[markerStyles.checkIn, styles.dot, status === "free" && styles.dotInverted]}
+          />
+        ) : null}
       </View>
     </Touchable>
   );
@@ -43,6 +47,7 @@ function buildStyles(colors) {
   return StyleSheet.create({
     cell: { padding: 2 },
     dot: { bottom: 5, position: "absolute" },
+    dotInverted: { backgroundColor: colors.onAccent },
     tile: {
       alignItems: "center",
       borderRadius: radius.control,

@@ -5,7 +5,7 @@ import { space } from "../../src/design";
 import { Inline, Text } from "../ui";
 import { buildMarkerStyles } from "./calendarStyles";
 
-const MARKERS = ["free", "checkIn", "slip"];
+const MARKERS = ["quitDay", "free", "checkIn", "slip"];
 
 /** Hidden from screen readers, because each day's label names its markers. */
 export function CalendarLegend() {
@@ -13,7 +13,7 @@ export function CalendarLegend() {
   return (
     <Inline aria-hidden centered style={styles.legend}>
       {MARKERS.map((marker) => (
-        <Inline key={marker}>
+        <Inline key={marker} style={styles.item}>
           <View style={[styles.swatch, markerStyles[marker]]} />
           <Text tone="faint" variant="label">
             {t(`progress.calendar.markers.${marker}`)}
@@ -25,6 +25,7 @@ export function CalendarLegend() {
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: space.base, padding: space.sm },
-  swatch: { borderRadius: 5, height: 16, width: 16 },
+  item: { gap: 6 },
+  legend: { columnGap: space.md, padding: space.sm },
+  swatch: { borderRadius: 5, height: 14, width: 14 },
 });

@@ -70,15 +70,16 @@ function CravingsByTrigger({ cravings }) {
     );
   }
 
+  const taggedCount = cravings.filter(({ trigger }) => trigger).length;
   const bars = counts.map(({ count, name }) => ({
-    fill: count / counts[0].count,
+    fill: count / taggedCount,
     label: t(`triggers.${name}.name`),
     value: formatNumber(count),
   }));
   const list = bars.map(({ label, value }) => `${label} ${value}`).join(", ");
   const summary = topTrigger
     ? t("progress.cravings.byTrigger.pattern", { trigger: t(`triggers.${topTrigger}.noun`) })
-    : describeNoPattern("byTrigger", cravings.filter(({ trigger }) => trigger).length);
+    : describeNoPattern("byTrigger", taggedCount);
   return (
     <Block title={title}>
       <Card>

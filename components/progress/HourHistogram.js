@@ -8,11 +8,13 @@ import { Card, Text } from "../ui";
 const AXIS_HOURS = [0, 6, 12, 18];
 const HEIGHT = 88;
 const MIN_BAR_HEIGHT = 3;
+// Prevents a single craving from being drawn as a full-height peak.
+const MIN_SCALE_COUNT = 4;
 
 /** `counts` has one entry per local hour. `peakHour` is highlighted unless it is null. */
 export function HourHistogram({ counts, label, peakHour }) {
   const colors = useColors();
-  const maxCount = Math.max(...counts);
+  const maxCount = Math.max(MIN_SCALE_COUNT, ...counts);
 
   function getBarColor(hour) {
     if (counts[hour] === 0) return colors.track;
@@ -50,6 +52,6 @@ export function HourHistogram({ counts, label, peakHour }) {
 
 const styles = StyleSheet.create({
   axis: { flexDirection: "row" },
-  axisLabel: { flex: 1 },
+  axisLabel: { flex: 1, paddingRight: space.sm },
   card: { gap: space.xs },
 });

@@ -31,7 +31,7 @@ export function TabBar({ insets, navigation, state }) {
               accessibilityShowsLargeContentViewer
               aria-selected={selected}
               key={name}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => navigation.navigate(name, undefined, { merge: true })}
               role="tab"
               style={styles.tab}
             >

@@ -103,9 +103,9 @@ function veteranPlan() {
     checklist: { askAboutAids: true, clearOut: true, planTriggers: true, tellSomeone: true },
     goal: { name: "Two weeks in Portugal", price: 2200 },
     ifThen: {
-      alcohol: "Hold a cold soft drink and stay indoors when the others go out.",
-      coffee: "Drink it at the kitchen table, with the crossword.",
-      stress: "Walk once round the block before I answer anything.",
+      alcohol: "hold a cold soft drink and stay indoors when the others go out",
+      coffee: "drink it at the kitchen table, with the crossword",
+      stress: "walk once round the block before I answer anything",
     },
     reasons: ["To keep up with my daughter on her bike", "To wake up without coughing"],
   };

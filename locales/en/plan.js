@@ -1,10 +1,4 @@
 export const plan = {
-  discard: {
-    title: "Leave without saving?",
-    body: "Your changes haven't been saved yet.",
-    label: "Discard changes",
-    cancelLabel: "Keep editing",
-  },
   checklist: {
     title: "Get ready",
     progress: "%{doneCount} of %{stepCount}",
