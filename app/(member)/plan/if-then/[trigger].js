@@ -22,6 +22,7 @@ function IfThenContainer({ trigger }) {
       title={name}
     >
       <Field
+        autoCapitalize="none"
         enterKeyHint="done"
         label={t("plan.ifThen.condition", { cue })}
         multiline
