@@ -139,6 +139,20 @@ test("the score is recomputed, and only a chart that came with the result can be
   assert.deepEqual(shown, { ...shown, ...chart });
 });
 
+test("sync returns each kind of record exactly as its POST did", async () => {
+  const member = await signIn(url);
+  const expected = {
+    attempts: [await member.post("/attempts", anAttempt())],
+    crisisSessions: [await member.post("/crisis-sessions", aCrisis())],
+    rituals: [await member.post("/rituals", aRitual({ lessonId: "lesson-01", mood: 3 }))],
+    slips: [await member.post("/slips", aSlip({ note: '"After" \\ dinner 🌊' }))],
+    testResults: [await member.post("/test-results", aTestResult())],
+  };
+
+  const { attempts, crisisSessions, rituals, slips, testResults } = await member.get("/sync");
+  assert.deepEqual({ attempts, crisisSessions, rituals, slips, testResults }, expected);
+});
+
 test("sync gives what changed after the cursor, deletions included", async () => {
   const member = await signIn(url);
   const slip = await member.post("/slips", aSlip());
