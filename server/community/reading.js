@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, exists, not, or } from "drizzle-orm";
+import { and, asc, desc, eq, exists, not, or, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { z } from "zod";
 import { posts } from "../db/schema/index.js";
@@ -26,7 +26,8 @@ const selectFeed = prepared("select_feed", (db) =>
       and(isShown(db, posts), not(posts.isReply), olderThanCursor(posts.publishedAt, posts.id)),
     )
     .orderBy(desc(posts.publishedAt), desc(posts.id))
-    .limit(PAGE_SIZE + 1),
+    // With a bound limit, PostgreSQL rejects the generic plan and replans on every request.
+    .limit(sql`${PAGE_SIZE + 1}`.inlineParams()),
 );
 
 const selectReplies = prepared("select_replies", (db) =>
