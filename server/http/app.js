@@ -7,6 +7,22 @@ import { networkOf } from "./rateLimits.js";
 
 const readJson = express.json({ inflate: false, limit: "64kb" });
 
+// Every response is JSON, so the default headers that apply only to HTML documents are left out.
+const setSecurityHeaders = helmet({
+  contentSecurityPolicy: {
+    directives: { defaultSrc: "'none'", frameAncestors: "'none'" },
+    useDefaults: false,
+  },
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xFrameOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+});
+
 /**
  * Serves a table of routes. Each is `{method, path, access, handle}`, with a zod schema for each
  * of `body`, `params` and `query` that it reads, and a `networkLimit` if it is costly and public.
@@ -17,7 +33,7 @@ export function createApp(routes, context, middleware) {
   app.disable("etag");
   app.disable("x-powered-by");
   app.set("trust proxy", context.settings.trustedProxies);
-  app.use(...middleware, helmet(), forbidCaching);
+  app.use(...middleware, setSecurityHeaders, forbidCaching);
 
   for (const route of routes) {
     app[route.method](route.path, route.body ? [readJson] : [], serve(route, context));

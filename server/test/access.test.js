@@ -90,3 +90,11 @@ test("a malformed, mislabelled or oversized body gets a clear refusal and writes
   assert.equal(body.error.message, "note: must be at most 200 characters");
   assert.deepEqual((await member.get("/slips")).items, []);
 });
+
+test("responses cannot be cached, sniffed, framed or fetched without TLS", async () => {
+  const { headers } = await visitor.send("GET", "/health");
+  assert.equal(headers["cache-control"], "no-store");
+  assert.equal(headers["x-content-type-options"], "nosniff");
+  assert.equal(headers["content-security-policy"], "default-src 'none';frame-ancestors 'none'");
+  assert.match(headers["strict-transport-security"], /^max-age=/);
+});
