@@ -1,4 +1,4 @@
-import { EventSourceParserStream } from "eventsource-parser/stream";
+import { createParser } from "eventsource-parser";
 
 const WHOLE_ENDINGS = ["stop", "length"];
 const OVERFLOW = /context[ _](size|length|window)|maximum model length/i;
@@ -49,11 +49,7 @@ export function createChatCompletions({ url, name, apiKey, stallMs }) {
     const watch = watchForStall(stallMs, signal);
     try {
       const response = await post({ ...request, stream: true }, watch.signal);
-      const events = response.body
-        .pipeThrough(new TextDecoderStream())
-        .pipeThrough(new EventSourceParserStream());
-
-      for await (const { data } of events) {
+      for await (const { data } of readEvents(response.body)) {
         if (data === "[DONE]") break;
         watch.restart();
         const { choices, error } = parseChunk(data);
@@ -69,6 +65,17 @@ export function createChatCompletions({ url, name, apiKey, stallMs }) {
   }
 
   return { complete, stream };
+}
+
+// Piping `body` through TextDecoderStream and EventSourceParserStream costs more CPU per token.
+async function* readEvents(body) {
+  const decoder = new TextDecoder();
+  const events = [];
+  const parser = createParser({ onEvent: (event) => events.push(event) });
+  for await (const bytes of body) {
+    parser.feed(decoder.decode(bytes, { stream: true }));
+    yield* events.splice(0);
+  }
 }
 
 function watchForStall(stallMs, callerSignal) {
