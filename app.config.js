@@ -103,6 +103,7 @@ module.exports = function createAppConfig(_, env = process.env) {
       ],
       "./plugins/withNotificationHooks",
       "./plugins/withPrivateRecordings",
+      "./plugins/withoutRecentsScreenshot",
     ],
     scheme: "leeward",
     slug: "leeward",

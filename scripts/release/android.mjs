@@ -5,7 +5,7 @@ import path from "node:path";
 import { listAndroidLibraryDirectories } from "./expo.mjs";
 import { checkEmbeddedFonts } from "./fonts.mjs";
 
-const { XML } = configPlugins;
+const { AndroidConfig, XML } = configPlugins;
 
 // docs/phone-builds.md gives the reason for each.
 const EXPECTED_PERMISSIONS = [
@@ -31,6 +31,13 @@ export async function checkAndroidProject(projectDirectory) {
   checkPermissions(manifests);
   await checkBackupRules(manifests[0].application[0].$, moduleDirectories);
   checkEmbeddedFonts(readdirSync(path.join(appDirectory, "src/main/assets/fonts")));
+  await checkMainActivity(projectDirectory);
+}
+
+async function checkMainActivity(projectDirectory) {
+  const { contents } = await AndroidConfig.Paths.getMainActivityAsync(projectDirectory);
+  const snippet = "setRecentsScreenshotEnabled(false)";
+  assert.ok(contents.includes(snippet), `MainActivity.kt does not contain "${snippet}"`);
 }
 
 // Follows Gradle's manifest merger: the union of all manifests, minus entries marked for removal.
