@@ -5,7 +5,9 @@ import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { PLAYBACK_AUDIO_MODE } from "../../constants/audioMode";
+import { t } from "../../locales";
 import { space } from "../../src/design";
+import { ErrorText } from "../ui";
 import { Halo } from "./Halo";
 import { PlayButton } from "./PlayButton";
 import { PlayPosition } from "./PlayPosition";
@@ -36,6 +38,7 @@ export function AudioPlayer({ active, durationSec, onEnd, onError, startAfterSec
         <PlayButton size={96} playback={playback} />
       </Halo>
       <PlayPosition durationSec={durationSec} playback={playback} />
+      <ErrorText>{playback.hasStartError ? t("messages.player.startError") : null}</ErrorText>
     </View>
   );
 }

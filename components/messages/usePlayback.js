@@ -1,6 +1,6 @@
 import { SECOND_MS } from "@leeward/rules/time";
 import { useIsFocused } from "expo-router";
-import { use, useEffect, useState, useSyncExternalStore } from "react";
+import { use, useCallback, useEffect, useState, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
 import { CoveredContext } from "../../context/CoveredContext";
@@ -25,18 +25,30 @@ function useIsScreenVisible() {
 export function usePlayback(player, { active = true, isPlaying, startAfterSec = null }) {
   const [countdownSec, setCountdownSec] = useState(startAfterSec);
   const [positionSec, setPositionSec] = useState(0);
+  const [hasStartError, setHasStartError] = useState(false);
   const canPlay = useIsScreenVisible() && active;
-  const isRunning = isPlaying || countdownSec > 0;
+  const isRunning = isPlaying || countdownSec !== null;
+
+  const startPlayback = useCallback(() => {
+    try {
+      player.play();
+      setHasStartError(false);
+    } catch {
+      // On iOS, expo-audio throws when it cannot activate the audio session, as during a call.
+      setHasStartError(true);
+    }
+  }, [player]);
 
   useEffect(() => {
-    if (countdownSec === 0) player.play();
-  }, [countdownSec, player]);
-
-  useEffect(() => {
-    if (!countdownSec || !canPlay) return undefined;
-    const timeoutId = setTimeout(() => setCountdownSec(countdownSec - 1), SECOND_MS);
+    if (countdownSec === null || !canPlay) return undefined;
+    function advanceCountdown() {
+      const isLastTick = countdownSec <= 1;
+      setCountdownSec(isLastTick ? null : countdownSec - 1);
+      if (isLastTick) startPlayback();
+    }
+    const timeoutId = setTimeout(advanceCountdown, countdownSec === 0 ? 0 : SECOND_MS);
     return () => clearTimeout(timeoutId);
-  }, [canPlay, countdownSec]);
+  }, [canPlay, countdownSec, startPlayback]);
 
   // Depends on `isPlaying` because both libraries resume playback when the app is foregrounded.
   useEffect(() => {
@@ -52,8 +64,8 @@ export function usePlayback(player, { active = true, isPlaying, startAfterSec = 
   function togglePlayback() {
     setCountdownSec(null);
     if (isRunning) player.pause();
-    else player.play();
+    else startPlayback();
   }
 
-  return { countdownSec, isRunning, positionSec, togglePlayback };
+  return { countdownSec, hasStartError, isRunning, positionSec, togglePlayback };
 }

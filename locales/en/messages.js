@@ -40,6 +40,7 @@ export const messages = {
     play: "Play",
     position: "Played so far",
     startsIn: "Starts in %{seconds}",
+    startError: "The sound can't start right now. If you're on a call, press Play after it.",
     error: {
       title: "This recording won't play",
       body: "Its file is damaged or no longer on this phone. You can delete it and record a new one.",
@@ -93,6 +94,8 @@ export const messages = {
     broken:
       "The recording was cut off, so nothing was saved. If a call or another app is using the camera or microphone, try again after it.",
     noSpace: "This phone has no room for the recording. Free some space and try again.",
+    storageDenied:
+      "This phone's camera also needs storage access. Allow it in your phone's settings, or record a voice message.",
     tooLong: "The camera ran past one minute, so that video wasn't saved. Try a shorter one.",
     tooShort: "That was under a second, so it wasn't saved. Take your time and try again.",
   },
