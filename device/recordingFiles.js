@@ -51,7 +51,6 @@ export async function removeAll(accountId) {
   clearScratch();
 }
 
-export async function takeStock(accountId) {
-  clearScratch();
+export function listStoredRecordings(accountId) {
   return entriesOf(accountFolder(accountId)).flatMap(({ name }) => readTake(name) ?? []);
 }

@@ -1,17 +1,18 @@
-import { MAX_RECORDING_SECONDS } from "@leeward/rules/limits";
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from "expo-audio";
 import { Paths } from "expo-file-system";
-import {
-  CameraType,
-  getCameraPermissionsAsync,
-  launchCameraAsync,
-  requestCameraPermissionsAsync,
-  UIImagePickerControllerQualityType,
-} from "expo-image-picker";
+import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from "expo-image-picker";
 
 import { checkDuration, RecordingFault } from "../services/recordingFaults";
 import { nameTake, readTake } from "../services/takes";
-import { adoptFile, clearScratch, locate, remove, removeAll, takeStock } from "./recordingFiles";
+import {
+  adoptFile,
+  clearScratch,
+  listStoredRecordings,
+  locate,
+  remove,
+  removeAll,
+} from "./recordingFiles";
+import { captureVideo, getPendingVideo } from "./videoCapture";
 import { captureVoice } from "./voiceCapture";
 
 // Room for a full minute. The picker holds two copies of a film while it hands it over.
@@ -26,62 +27,74 @@ function toPermission({ canAskAgain, granted }) {
   return canAskAgain ? "undetermined" : "blocked";
 }
 
-async function captureVideo() {
-  const { assets, canceled } = await launchCameraAsync({
-    cameraType: CameraType.front,
-    mediaTypes: ["videos"],
-    videoMaxDuration: MAX_RECORDING_SECONDS,
-    videoQuality: UIImagePickerControllerQualityType.VGA640x480,
-  });
-  return canceled ? null : { durationMs: assets[0].duration, uri: assets[0].uri };
+/** Moves a captured file from the cache to the account's directory and returns its recording. */
+async function storeCapture(accountId, kind, { durationMs, interrupted = false, uri }) {
+  // Some Android camera apps ignore videoMaxDuration.
+  const fileName = nameTake(kind, checkDuration(durationMs), Paths.extname(uri));
+  await adoptFile(accountId, uri, fileName);
+  return { ...readTake(fileName), interrupted };
 }
 
-async function record(accountId, kind, capture) {
+function getErrorCode(kind, error) {
+  // Before Android 10, launchCameraAsync also requests WRITE_EXTERNAL_STORAGE.
+  if (error.code === "ERR_USER_REJECTED_PERMISSIONS") return "storageDenied";
+  return lacksRoomFor(kind) ? "noSpace" : "broken";
+}
+
+async function recordMedia(accountId, kind, captureMedia) {
   if (lacksRoomFor(kind)) throw new RecordingFault("noSpace");
   try {
-    const captured = await capture();
-    if (!captured) return null;
-    // Some Android camera apps ignore the limit that they are given.
-    const durationSec = checkDuration(captured.durationMs);
-    const fileName = nameTake(kind, durationSec, Paths.extname(captured.uri));
-    await adoptFile(accountId, captured.uri, fileName);
-    return { ...readTake(fileName), interrupted: captured.interrupted ?? false };
-  } catch (cause) {
-    if (cause instanceof RecordingFault) throw cause;
-    throw new RecordingFault(lacksRoomFor(kind) ? "noSpace" : "broken", { cause });
+    const capture = await captureMedia();
+    return capture && (await storeCapture(accountId, kind, capture));
+  } catch (error) {
+    if (error instanceof RecordingFault) throw error;
+    throw new RecordingFault(getErrorCode(kind, error), { cause: error });
   } finally {
     clearScratch();
   }
 }
 
+async function recoverPendingVideo(accountId) {
+  const capture = await getPendingVideo(accountId);
+  if (capture) await storeCapture(accountId, "video", capture);
+}
+
+async function listRecordings(accountId) {
+  // An unreadable or over-length pending video must not hide the stored recordings.
+  await recoverPendingVideo(accountId).catch(() => {});
+  clearScratch();
+  return listStoredRecordings(accountId);
+}
+
 /**
- * The Recordings service. A sensor is "camera" or "microphone". A take is
- * `{kind, fileName, durationSec, createdAt, interrupted?}`, already in the account's private folder
- * and known by name alone, as iOS moves that folder on each update. Every call is async.
+ * The Recordings service. Every method is async. `sensor` is "camera" or "microphone". A recording
+ * is `{kind, fileName, durationSec, createdAt, interrupted?}`. It is stored in the account's private
+ * directory and identified by `fileName`, because iOS changes that directory's path on app updates.
  *
  *   getPermission(sensor), requestPermission(sensor)  "granted", "undetermined" or "blocked"
- *   recordAudio(accountId, {onProgress, signal})      a take, once `signal` aborts, the limit is
- *                                                     reached or something interrupts; meanwhile
- *                                                     `onProgress({durationMs, level: 0 to 1})`
- *   recordVideo(accountId)                            a take from the camera, or null on cancel
- *   locate(accountId, fileName)                       a URI to play; rejects if the file is gone
- *   remove(accountId, fileName)                       deletes that file, if it is there
- *   removeAll(accountId)                              deletes every file, temporary copies too
- *   takeStock(accountId)                              every take on disk; clears what a crash left
+ *   recordAudio(accountId, {onProgress, signal})      a recording, once `signal` aborts, the limit
+ *                                                     is reached or the recorder is interrupted;
+ *                                                     calls `onProgress({durationMs, level: 0..1})`
+ *   recordVideo(accountId)                            a recording, or null if the user cancels
+ *   listRecordings(accountId)                         every stored recording; deletes temporary files
+ *   locate(accountId, fileName)                       the file's URI; rejects if it is missing
+ *   remove(accountId, fileName)                       deletes the file if it exists
+ *   removeAll(accountId)                              deletes every file, including temporary files
  *
- * Recording rejects with a RecordingFault, and then leaves no file.
+ * On failure, recordAudio and recordVideo reject with a RecordingFault and leave no file.
  */
 export const recordings = {
   async getPermission(sensor) {
     const read = sensor === "camera" ? getCameraPermissionsAsync : getRecordingPermissionsAsync;
     return toPermission(await read());
   },
+  listRecordings,
   locate,
   recordAudio(accountId, controls) {
-    return record(accountId, "audio", () => captureVoice(controls));
+    return recordMedia(accountId, "audio", () => captureVoice(controls));
   },
   recordVideo(accountId) {
-    return record(accountId, "video", captureVideo);
+    return recordMedia(accountId, "video", () => captureVideo(accountId));
   },
   remove,
   removeAll,
@@ -90,5 +103,4 @@ export const recordings = {
       sensor === "camera" ? requestCameraPermissionsAsync : requestRecordingPermissionsAsync;
     return toPermission(await ask());
   },
-  takeStock,
 };

@@ -2,7 +2,7 @@ import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
 
 import { useServices } from "../context/ServicesContext";
-import { findUnkeptTake } from "../state/messages";
+import { findUnsavedRecording } from "../state/messages";
 
 /** The newest recording file that no message refers to, or null. Reloaded on each focus. */
 export function useUnsavedRecording() {
@@ -12,7 +12,7 @@ export function useUnsavedRecording() {
   useFocusEffect(
     useCallback(() => {
       // A failed directory read loses nothing: the file remains and the next focus retries.
-      findUnkeptTake(recordings).then(setRecording, () => {});
+      findUnsavedRecording(recordings).then(setRecording, () => {});
       return () => setRecording(null);
     }, [recordings]),
   );

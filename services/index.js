@@ -12,13 +12,13 @@ const INTERFACES = {
   recordings: {
     methods: [
       "getPermission",
+      "listRecordings",
       "locate",
       "recordAudio",
       "recordVideo",
       "remove",
       "removeAll",
       "requestPermission",
-      "takeStock",
     ],
   },
   sessionToken: { methods: ["clear", "read", "write"] },

@@ -4,7 +4,7 @@ import { SECOND_MS } from "@leeward/rules/time";
 // A camera that honours the limit still closes its file a moment late.
 const OVERRUN_SECONDS = 2;
 
-/** Why nothing was recorded: "noSpace", "tooShort", "tooLong" or "broken". */
+/** A failed recording. `code` is "noSpace", "storageDenied", "tooShort", "tooLong" or "broken". */
 export class RecordingFault extends Error {
   constructor(code, options) {
     super(`Nothing was recorded: ${code}`, options);

@@ -38,11 +38,14 @@ export async function deleteAllMessages(recordings) {
   await saveLocal(MESSAGES, [], accountId);
 }
 
-/** The newest take that was neither kept nor discarded, as when the app closed in its preview. */
-export async function findUnkeptTake(recordings) {
-  const takes = await recordings.takeStock(currentAccountId());
-  const kept = readLocal(MESSAGES).map(({ fileName }) => fileName);
-  return takes.sort(newestFirst).find(({ fileName }) => !kept.includes(fileName)) ?? null;
+/** The newest recording that no message refers to, or null. A restart during preview leaves one. */
+export async function findUnsavedRecording(recordings) {
+  const storedRecordings = await recordings.listRecordings(currentAccountId());
+  const savedFileNames = readLocal(MESSAGES).map(({ fileName }) => fileName);
+  const unsavedRecordings = storedRecordings.filter(
+    ({ fileName }) => !savedFileNames.includes(fileName),
+  );
+  return unsavedRecordings.sort(newestFirst)[0] ?? null;
 }
 
 function newestFirst(one, other) {

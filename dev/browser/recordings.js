@@ -52,6 +52,10 @@ export const browserRecordings = {
     const { state } = await navigator.permissions.query({ name: sensor });
     return PERMISSIONS[state];
   },
+  async listRecordings(accountId) {
+    const directory = await accountFolder(accountId);
+    return (await Array.fromAsync(directory.keys(), readTake)).filter(Boolean);
+  },
   async locate(accountId, fileName) {
     const folder = await accountFolder(accountId);
     const file = await folder.getFileHandle(fileName);
@@ -69,9 +73,5 @@ export const browserRecordings = {
   },
   requestPermission(sensor) {
     return withStream(CONSTRAINTS[sensor], () => "granted").catch(() => "blocked");
-  },
-  async takeStock(accountId) {
-    const folder = await accountFolder(accountId);
-    return (await Array.fromAsync(folder.keys(), readTake)).filter(Boolean);
   },
 };
