@@ -12,8 +12,7 @@ export function useCrisisSlip(id) {
   const isDirty = Boolean(slip) && note !== slip.note;
 
   const save = useAction(async (onSaved) => {
-    const { hasNewCrisisWording, isValid } = validateNote();
-    if (!isValid) return;
+    const { hasNewCrisisWording } = validateNote();
     if (isDirty) await commit("noteSlip", { id, note });
     // The page stays open once, so that the user sees the helplines.
     if (!hasNewCrisisWording) onSaved();

@@ -1,5 +1,6 @@
 import { getFreeMinutesBefore } from "@leeward/rules/slips";
 import { t } from "../locales";
+import { useMessages } from "../state/messages";
 import { useSynced } from "../state/synced";
 import { useCue } from "./useCue";
 import { useProgress } from "./useProgress";
@@ -19,6 +20,7 @@ export function useCrisisSummary({ endedAt, outcome }) {
       quitAt: Date.parse(quitAt),
       slipTimes,
     }),
+    hasMessage: useMessages().length > 0,
     isBeforeQuit: countdownMinutes > 0,
     money,
     resistedCount: sessions.filter((session) => session.outcome === "resisted").length,

@@ -25,7 +25,7 @@ export function useSlipForm() {
   useEffect(() => (hasNote ? holdMemberStage() : undefined), [hasNote]);
 
   const save = useAction(async () => {
-    if (!validateNote().isValid) return;
+    validateNote();
     if (time.isFuture) throw new ExplainedError(t("slips.time.chooseEarlier"));
     const id = randomUUID();
     await commit("saveSlip", {

@@ -4,6 +4,7 @@ import { cleanText, findTextFault } from "@leeward/rules/text";
 import { useState } from "react";
 import { Keyboard } from "react-native";
 import { t } from "../locales";
+import { ExplainedError } from "../utils/faults";
 import { useHelplines } from "./useHelplines";
 
 /** A slip's optional note. `helplines.need` is the crisis wording that `validateNote` last found. */
@@ -18,14 +19,15 @@ export function useSlipNote() {
     setError(null);
   }
 
-  // Crisis wording shows the helplines even if the note is too long or the save then fails.
+  // Throws if `text` is too long. Crisis wording is set first, so the helplines show regardless.
   function validateNote() {
     const wording = note && findCrisisWording(note);
     const isValid = findTextFault(text, TEXT_LIMITS.slipNote) !== "tooLong";
     Keyboard.dismiss();
     setCrisisWording(wording);
     setError(isValid ? null : t("slips.note.tooLong", { limit: TEXT_LIMITS.slipNote }));
-    return { hasNewCrisisWording: Boolean(wording) && wording !== crisisWording, isValid };
+    if (!isValid) throw new ExplainedError(t("slips.note.shorten"));
+    return { hasNewCrisisWording: Boolean(wording) && wording !== crisisWording };
   }
 
   return {

@@ -2,12 +2,12 @@ import {
   DeleteSlipSheet,
   DiscardNoteSheet,
   NoteField,
-  NoteHelplines,
+  NoteScreen,
   SlipConfirmation,
   SlipList,
   SlipTimePicker,
 } from "../../components/slips";
-import { Button, ErrorText, PageHeader, Screen } from "../../components/ui";
+import { Button, ErrorText, PageHeader } from "../../components/ui";
 import { useSlipForm } from "../../hooks/useSlipForm";
 import { useSlipList } from "../../hooks/useSlipList";
 import { t } from "../../locales";
@@ -18,7 +18,7 @@ export default function SlipsScreen() {
   const { deletion, list } = useSlipList();
   return (
     <>
-      <Screen
+      <NoteScreen
         footer={
           <>
             <ErrorText>{save.error}</ErrorText>
@@ -29,11 +29,11 @@ export default function SlipsScreen() {
             )}
           </>
         }
-        // A new key resets the scroll offset, which reveals the confirmation or the helplines.
-        key={`${Boolean(confirmation)} ${helplines.need}`}
+        helplines={helplines}
+        // A new key resets the scroll offset, which reveals the confirmation.
+        key={confirmation ? "confirmation" : "form"}
       >
         <PageHeader back subtitle={t("slips.subtitle")} title={t("slips.title")} />
-        <NoteHelplines {...helplines} />
         {confirmation ? (
           <SlipConfirmation {...confirmation} />
         ) : (
@@ -43,7 +43,7 @@ export default function SlipsScreen() {
           </>
         )}
         <SlipList {...list} />
-      </Screen>
+      </NoteScreen>
       {deletion ? <DeleteSlipSheet {...deletion} /> : null}
       {discard ? <DiscardNoteSheet {...discard} /> : null}
     </>

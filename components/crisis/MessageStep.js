@@ -1,6 +1,6 @@
 import { t } from "../../locales";
 import { MessagePlayer } from "../messages/MessagePlayer";
-import { PageHeader } from "../ui";
+import { Text } from "../ui";
 import { CenteredContent } from "./CenteredContent";
 import { CrisisLayout } from "./CrisisLayout";
 
@@ -10,9 +10,15 @@ const AUTOPLAY_DELAY_SEC = 3;
 export function MessageStep({ active, layout, message, onPlaybackError }) {
   return (
     <CrisisLayout {...layout}>
-      <PageHeader subtitle={message?.title} title={t("crisis.message.title")} />
       {message ? (
         <CenteredContent>
+          <Text centered heading={1} tone="sage" variant="eyebrow">
+            {t("crisis.message.title")}
+          </Text>
+          {/* One line, so that Pause stays in the viewport with large text. */}
+          <Text centered numberOfLines={1} variant="figure">
+            {message.title}
+          </Text>
           <MessagePlayer
             active={active}
             message={message}

@@ -1,4 +1,6 @@
+import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
+import Mic from "lucide-react-native/icons/mic";
 import { View } from "react-native";
 import { t } from "../../locales";
 import { formatDuration, formatNumber } from "../../utils/format";
@@ -7,7 +9,7 @@ import { Button, Divider, Screen, Text } from "../ui";
 import { CenteredContent } from "./CenteredContent";
 import { IconRing } from "./IconRing";
 
-export function ResistedOutcome({ summary: { freeMinutes, resistedCount } }) {
+export function ResistedOutcome({ summary: { freeMinutes, hasMessage, resistedCount } }) {
   return (
     <Screen footer={<Button label={t("common.done")} onPress={goBack} />}>
       <CenteredContent>
@@ -33,6 +35,14 @@ export function ResistedOutcome({ summary: { freeMinutes, resistedCount } }) {
             {t("crisis.resisted.freeTime", { time: formatDuration(freeMinutes) })}
           </Text>
         ) : null}
+        {hasMessage ? null : (
+          <Button
+            icon={Mic}
+            label={t("crisis.resisted.recordMessage")}
+            onPress={() => router.replace("/messages")}
+            variant="soft"
+          />
+        )}
       </CenteredContent>
     </Screen>
   );

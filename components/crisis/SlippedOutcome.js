@@ -1,17 +1,17 @@
 import { t } from "../../locales";
 import { HelplineButton } from "../helplines";
-import { NoteField, NoteHelplines } from "../slips";
-import { Button, ErrorText, Inline, Mark, PageHeader, Screen } from "../ui";
+import { NoteField, NoteScreen } from "../slips";
+import { Button, ErrorText, Inline, Mark, PageHeader } from "../ui";
 import { RetainedProgress } from "./RetainedProgress";
 
 export function SlippedOutcome({ field, helplines, onDiscardNote, save, summary, undo }) {
   return (
-    <Screen
+    <NoteScreen
       footer={
         <>
           <ErrorText>{save.error}</ErrorText>
           <Button busy={save.busy} label={t("common.done")} onPress={save.run} />
-          {save.error || field.error ? (
+          {save.error ? (
             <Button
               label={t("crisis.slipped.discardNote")}
               onPress={onDiscardNote}
@@ -20,10 +20,8 @@ export function SlippedOutcome({ field, helplines, onDiscardNote, save, summary,
           ) : null}
         </>
       }
-      // A new key resets the scroll offset, which reveals the helplines.
-      key={helplines.need}
+      helplines={helplines}
     >
-      <NoteHelplines {...helplines} />
       <Inline spread>
         <Mark size={44} />
         <HelplineButton />
@@ -37,6 +35,6 @@ export function SlippedOutcome({ field, helplines, onDiscardNote, save, summary,
       <NoteField {...field} />
       <ErrorText>{undo.error}</ErrorText>
       <Button label={t("crisis.slipped.undo")} onPress={undo.run} variant="quiet" />
-    </Screen>
+    </NoteScreen>
   );
 }

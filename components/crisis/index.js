@@ -1,6 +1,7 @@
 export { CenteredContent } from "./CenteredContent";
 export { ClosingQuestion } from "./ClosingQuestion";
 export { CoachStep } from "./CoachStep";
+export { CrisisFooter } from "./CrisisFooter";
 export { CrisisLayout } from "./CrisisLayout";
 export { HelplineStep } from "./HelplineStep";
 export { IconRing } from "./IconRing";

@@ -1,3 +1,6 @@
+import { useRef } from "react";
+import { View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { t } from "../../locales";
 import { CrisisLayout } from "../crisis";
 import { Block, IconCard, PageHeader } from "../ui";
@@ -14,19 +17,32 @@ export function DistractionStep({
   trigger,
   triggerNames,
 }) {
+  const scrollRef = useRef(null);
+  const pickerOffsetRef = useRef(0);
+  const isMotionReduced = useReducedMotion();
+
+  // The plan appears under the picker, which on a small screen is outside the viewport.
+  function selectTrigger(name) {
+    onSelectTrigger(name);
+    if (name)
+      scrollRef.current.scrollTo({ animated: !isMotionReduced, y: pickerOffsetRef.current });
+  }
+
   return (
-    <CrisisLayout {...layout}>
+    <CrisisLayout {...layout} scrollRef={scrollRef}>
       <PageHeader
         subtitle={t("crisis.distractions.subtitle")}
         title={t("crisis.distractions.title")}
       />
       {plan.reasons.length > 0 ? <ReasonList reasons={plan.reasons} /> : null}
-      <TriggerPicker
-        ifThen={plan.ifThen}
-        onSelect={onSelectTrigger}
-        trigger={trigger}
-        triggerNames={triggerNames}
-      />
+      <View onLayout={({ nativeEvent }) => (pickerOffsetRef.current = nativeEvent.layout.y)}>
+        <TriggerPicker
+          ifThen={plan.ifThen}
+          onSelect={selectTrigger}
+          trigger={trigger}
+          triggerNames={triggerNames}
+        />
+      </View>
       <Block title={t("crisis.distractions.list")}>
         {exercises.map((exercise) => (
           <IconCard

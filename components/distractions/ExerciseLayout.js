@@ -1,6 +1,6 @@
 import { t } from "../../locales";
-import { CenteredContent, CrisisLayout } from "../crisis";
-import { Button, Text } from "../ui";
+import { CenteredContent, CrisisFooter, CrisisLayout } from "../crisis";
+import { Text } from "../ui";
 
 /** The layout of an exercise. `onNext`, if given, adds a Next button until `isComplete` is true. */
 export function ExerciseLayout({
@@ -11,28 +11,21 @@ export function ExerciseLayout({
   onCloseExercise,
   onNext,
 }) {
-  const footer = isComplete ? (
-    <>
-      <Button label={t("crisis.exercise.finish")} onPress={layout.onClose} />
-      <Button label={t("crisis.exercise.another")} onPress={onCloseExercise} variant="quiet" />
-    </>
-  ) : (
-    <>
-      {onNext ? <Button label={t("crisis.exercise.next")} onPress={onNext} /> : null}
-      <Button
-        label={t("crisis.exercise.another")}
-        onPress={onCloseExercise}
-        variant={onNext ? "quiet" : "outline"}
-      />
-    </>
-  );
+  function getFooterProps() {
+    const back = { backLabel: t("crisis.exercise.another"), onBack: onCloseExercise };
+    if (isComplete) return { label: t("common.done"), onPress: onCloseExercise };
+    if (onNext) return { ...back, label: t("crisis.exercise.next"), onPress: onNext };
+    return { label: back.backLabel, onPress: onCloseExercise, variant: "outline" };
+  }
 
   return (
-    <CrisisLayout {...layout} footer={footer}>
-      <Text centered heading={1} tone="sage" variant="eyebrow">
-        {t(`crisis.exercises.${exercise.id}.title`)}
-      </Text>
-      <CenteredContent>{children}</CenteredContent>
+    <CrisisLayout {...layout} footer={<CrisisFooter {...getFooterProps()} />}>
+      <CenteredContent>
+        <Text centered heading={1} tone="sage" variant="eyebrow">
+          {t(`crisis.exercises.${exercise.id}.title`)}
+        </Text>
+        {children}
+      </CenteredContent>
     </CrisisLayout>
   );
 }

@@ -10,11 +10,11 @@ export function SteppedExercise({ index, instruction, ...props }) {
   const isComplete = index >= itemCounts.length;
   return (
     <ExerciseLayout {...props} isComplete={isComplete}>
+      <Instruction>{instruction}</Instruction>
       <IconRing
         icon={isComplete ? Check : EXERCISE_ICONS[id]}
         progress={index / itemCounts.length}
       />
-      <Instruction>{instruction}</Instruction>
       {itemCounts[index] > 0 ? <ItemCheckboxes itemCount={itemCounts[index]} key={index} /> : null}
     </ExerciseLayout>
   );

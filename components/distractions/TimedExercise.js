@@ -14,6 +14,7 @@ export function TimedExercise({ durationSec, instruction, remainingSec, startedA
   const isComplete = remainingSec === 0;
   return (
     <ExerciseLayout {...props} isComplete={isComplete}>
+      <Instruction>{instruction}</Instruction>
       {id === "wave" ? (
         <Wave durationSec={durationSec} startedAt={startedAt} />
       ) : (
@@ -22,7 +23,6 @@ export function TimedExercise({ durationSec, instruction, remainingSec, startedA
           progress={1 - remainingSec / durationSec}
         />
       )}
-      <Instruction>{instruction}</Instruction>
       <Text centered style={styles.time} tone="secondary">
         {t("crisis.exercise.timeLeft", { time: formatPlayTime(remainingSec) })}
       </Text>

@@ -1,16 +1,16 @@
 import { useState } from "react";
 import { t } from "../../locales";
-import { Block, Card, Chip, OptionGroup, Text } from "../ui";
+import { Block, Chip, OptionGroup, Text } from "../ui";
+import { IfThenPlan } from "./IfThenPlan";
 
 const COLLAPSED_CHIP_COUNT = 3;
 
-/** An optional choice of `trigger`, with its entry in `ifThen` or else a suggested plan. */
+/** An optional choice of `trigger`, followed by its plan from `ifThen`. */
 export function TriggerPicker({ ifThen, onSelect, trigger, triggerNames }) {
   const [isExpanded, setIsExpanded] = useState(
     triggerNames.indexOf(trigger) >= COLLAPSED_CHIP_COUNT,
   );
   const visibleNames = isExpanded ? triggerNames : triggerNames.slice(0, COLLAPSED_CHIP_COUNT);
-  const savedAction = ifThen[trigger];
   return (
     <Block
       action={
@@ -37,19 +37,7 @@ export function TriggerPicker({ ifThen, onSelect, trigger, triggerNames }) {
           />
         )}
       </OptionGroup>
-      {trigger ? (
-        <Card accessible role="status" soft>
-          <Text tone="sage" variant="eyebrow">
-            {t(savedAction ? "crisis.distractions.savedPlan" : "crisis.distractions.suggestedPlan")}
-          </Text>
-          <Text variant="section">
-            {t("crisis.distractions.ifThen", {
-              action: savedAction ?? t(`triggers.${trigger}.suggestion`),
-              cue: t(`triggers.${trigger}.cue`),
-            })}
-          </Text>
-        </Card>
-      ) : null}
+      {trigger ? <IfThenPlan savedAction={ifThen[trigger]} trigger={trigger} /> : null}
     </Block>
   );
 }

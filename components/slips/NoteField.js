@@ -9,6 +9,8 @@ export function NoteField(props) {
       limit={TEXT_LIMITS.slipNote}
       multiline
       placeholder={t("slips.note.placeholder")}
+      // iOS scrolls a multiline input above the keyboard only if the input itself cannot scroll.
+      scrollEnabled={false}
       {...props}
     />
   );

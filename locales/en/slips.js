@@ -13,6 +13,7 @@ export const slips = {
   note: {
     label: "Note (optional)",
     placeholder: "What was going on? What might help next time?",
+    shorten: "Shorten the note to save it.",
     tooLong: "Keep the note to %{limit} characters.",
   },
   logged: {
@@ -40,6 +41,7 @@ export const slips = {
     empty: "None logged. If one happens, it will be kept here.",
     dateTime: "%{date} at %{time}",
     delete: "Delete the slip of %{dateTime}",
+    showMore: "Show earlier slips",
   },
   deletion: {
     title: "Delete this slip?",

@@ -1,0 +1,25 @@
+import { useEffect } from "react";
+import { AccessibilityInfo } from "react-native";
+import { t } from "../../locales";
+import { Card, Text } from "../ui";
+
+/** Shows and announces the plan for `trigger`: `savedAction`, or a suggestion if there is none. */
+export function IfThenPlan({ savedAction, trigger }) {
+  const sentence = t("crisis.distractions.ifThen", {
+    action: savedAction ?? t(`triggers.${trigger}.suggestion`),
+    cue: t(`triggers.${trigger}.cue`),
+  });
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(sentence);
+  }, [sentence]);
+
+  return (
+    <Card accessible soft>
+      <Text tone="sage" variant="eyebrow">
+        {t(savedAction ? "crisis.distractions.savedPlan" : "crisis.distractions.suggestedPlan")}
+      </Text>
+      <Text variant="section">{sentence}</Text>
+    </Card>
+  );
+}
