@@ -10,6 +10,7 @@ import {
 import { button, expect, shown, test } from "./support/test.js";
 import { createMember, daysAgo, expireSubscription, openAs } from "./support/users.js";
 
+const SMALL_VIEWPORT = { height: 568, width: 320 };
 const PLAN = {
   ifThen: { coffee: "drink it on the balcony" },
   reasons: ["To run with Mia", "To wake up without a cough"],
@@ -24,6 +25,7 @@ async function openCrisis(page, profile) {
 }
 
 test("the plan appears in a crisis offline", async ({ context, page }) => {
+  await page.setViewportSize(SMALL_VIEWPORT);
   const user = await createMember();
   await user.call("PUT", "/plan", PLAN);
   await openAs(page, user);
@@ -31,12 +33,12 @@ test("the plan appears in a crisis offline", async ({ context, page }) => {
 
   await startCrisis(page);
   await advanceThroughSteps(page, [3]);
+  await expect(shown(page, "To run with Mia")).toBeInViewport();
   await page.getByRole("radio", { name: "Coffee or tea" }).click();
 
-  await expect(shown(page, "To run with Mia")).toBeInViewport();
   await expect(
     shown(page, "If I'm having coffee or tea, then I will drink it on the balcony"),
-  ).toBeInViewport();
+  ).toBeInViewport({ ratio: 1 });
 });
 
 test("No saves the crisis as resisted, with its furthest step and trigger", async ({ page }) => {
@@ -159,7 +161,7 @@ test("accessibility of the closing question and its outcomes", async ({ page }) 
 test("accessibility at 200% text and 320 wide: Crisis, Yes and No are whole and apart", async ({
   page,
 }) => {
-  await page.setViewportSize({ height: 568, width: 320 });
+  await page.setViewportSize(SMALL_VIEWPORT);
   await openAs(page, await createMember({ products: ["cigarette", "vape"] }));
   await doubleText(page);
   await expect(button(page, "Crisis support")).toBeInViewport({ ratio: 1 });
