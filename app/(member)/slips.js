@@ -7,7 +7,7 @@ import {
   SlipList,
   SlipTimePicker,
 } from "../../components/slips";
-import { Button, ErrorText, PageHeader } from "../../components/ui";
+import { BackButton, Button, PageHeader } from "../../components/ui";
 import { useSlipForm } from "../../hooks/useSlipForm";
 import { useSlipList } from "../../hooks/useSlipList";
 import { t } from "../../locales";
@@ -19,21 +19,20 @@ export default function SlipsScreen() {
   return (
     <>
       <NoteScreen
-        footer={
-          <>
-            <ErrorText>{save.error}</ErrorText>
-            {confirmation ? (
-              <Button label={t("common.done")} onPress={goBack} />
-            ) : (
-              <Button busy={save.busy} label={t("slips.log")} onPress={save.run} />
-            )}
-          </>
+        buttons={
+          confirmation ? (
+            <Button label={t("common.done")} onPress={goBack} />
+          ) : (
+            <Button busy={save.busy} label={t("slips.log")} onPress={save.run} />
+          )
         }
+        error={save.error}
+        header={<BackButton />}
         helplines={helplines}
         // A new key resets the scroll offset, which reveals the confirmation.
         key={confirmation ? "confirmation" : "form"}
       >
-        <PageHeader back subtitle={t("slips.subtitle")} title={t("slips.title")} />
+        <PageHeader subtitle={t("slips.subtitle")} title={t("slips.title")} />
         {confirmation ? (
           <SlipConfirmation {...confirmation} />
         ) : (

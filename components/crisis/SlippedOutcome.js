@@ -7,9 +7,8 @@ import { RetainedProgress } from "./RetainedProgress";
 export function SlippedOutcome({ field, helplines, onDiscardNote, save, summary, undo }) {
   return (
     <NoteScreen
-      footer={
+      buttons={
         <>
-          <ErrorText>{save.error}</ErrorText>
           <Button busy={save.busy} label={t("common.done")} onPress={save.run} />
           {save.error ? (
             <Button
@@ -20,12 +19,15 @@ export function SlippedOutcome({ field, helplines, onDiscardNote, save, summary,
           ) : null}
         </>
       }
+      error={save.error}
+      header={
+        <Inline spread>
+          <Mark size={44} />
+          <HelplineButton />
+        </Inline>
+      }
       helplines={helplines}
     >
-      <Inline spread>
-        <Mark size={44} />
-        <HelplineButton />
-      </Inline>
       <PageHeader
         eyebrow={t("slips.logged.title")}
         subtitle={t(summary.isBeforeQuit ? "slips.logged.beforeQuit" : "crisis.slipped.body")}

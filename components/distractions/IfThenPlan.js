@@ -5,10 +5,8 @@ import { Card, Text } from "../ui";
 
 /** Shows and announces the plan for `trigger`: `savedAction`, or a suggestion if there is none. */
 export function IfThenPlan({ savedAction, trigger }) {
-  const sentence = t("crisis.distractions.ifThen", {
-    action: savedAction ?? t(`triggers.${trigger}.suggestion`),
-    cue: t(`triggers.${trigger}.cue`),
-  });
+  const { cue, suggestion } = t(`triggers.${trigger}`);
+  const sentence = `${t("plan.ifThen.condition", { cue })} ${savedAction ?? suggestion}`;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(sentence);

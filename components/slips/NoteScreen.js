@@ -1,18 +1,26 @@
-import { Screen } from "../ui";
+import { ErrorText, Screen } from "../ui";
 import { NoteHelplines } from "./NoteHelplines";
 
 /**
- * A Screen with a slip note. When `helplines.need` is set, the helplines appear at the top and
- * `footer` moves to the end of the content, so that a double tap on it cannot dismiss them.
+ * A Screen with a slip note. When `helplines.need` is set, the helplines appear under `header` and
+ * `buttons` move from the footer to the end of the content, so a double tap cannot close the page.
  */
-export function NoteScreen({ children, footer, helplines }) {
-  if (!helplines.need) return <Screen footer={footer}>{children}</Screen>;
+export function NoteScreen({ buttons, children, error, header, helplines }) {
   return (
-    // A new key resets the scroll offset.
-    <Screen key={helplines.need}>
+    <Screen
+      footer={
+        <>
+          <ErrorText>{error}</ErrorText>
+          {helplines.need ? null : buttons}
+        </>
+      }
+      // A new key resets the scroll offset, which reveals the helplines.
+      key={helplines.need}
+    >
+      {header}
       <NoteHelplines {...helplines} />
       {children}
-      {footer}
+      {helplines.need ? buttons : null}
     </Screen>
   );
 }

@@ -14,7 +14,7 @@ export const crisis = {
     safety:
       "Sit down if you can, and don't do this while driving. Skip the hold if you are pregnant or have a heart or lung condition. If you feel dizzy, breathe normally.",
   },
-  message: { title: "A message from you" },
+  message: { title: "A word from you" },
   distractions: {
     title: "Let it pass",
     subtitle: "The strongest part often passes in about three minutes. Longer is normal too.",
@@ -24,7 +24,6 @@ export const crisis = {
     moreTriggers: "Something else",
     savedPlan: "Your plan",
     suggestedPlan: "One thing to try",
-    ifThen: "If %{cue}, then I will %{action}",
     list: "Do one thing now",
   },
   exercise: {
