@@ -3,9 +3,9 @@ import { View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { t } from "../../locales";
 import { CrisisLayout } from "../crisis";
+import { ReasonList } from "../plan/ReasonList";
 import { Block, IconCard, PageHeader } from "../ui";
 import { EXERCISE_ICONS } from "./icons";
-import { ReasonList } from "./ReasonList";
 import { TriggerPicker } from "./TriggerPicker";
 
 export function DistractionStep({
@@ -34,7 +34,9 @@ export function DistractionStep({
         subtitle={t("crisis.distractions.subtitle")}
         title={t("crisis.distractions.title")}
       />
-      {plan.reasons.length > 0 ? <ReasonList reasons={plan.reasons} /> : null}
+      {plan.reasons.length > 0 ? (
+        <ReasonList reasons={plan.reasons} title={t("crisis.distractions.reasons")} />
+      ) : null}
       <View onLayout={({ nativeEvent }) => (pickerOffsetRef.current = nativeEvent.layout.y)}>
         <TriggerPicker
           ifThen={plan.ifThen}

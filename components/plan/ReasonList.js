@@ -1,15 +1,16 @@
 import Heart from "lucide-react-native/icons/heart";
 import { StyleSheet, View } from "react-native";
-import { t } from "../../locales";
 import { space } from "../../src/design";
 import { Card, Icon, Text } from "../ui";
 
-export function ReasonList({ reasons }) {
+export function ReasonList({ reasons, title }) {
   return (
-    <Card style={styles.card}>
-      <Text heading={2} tone="sage" variant="eyebrow">
-        {t("crisis.distractions.reasons")}
-      </Text>
+    <Card>
+      {title ? (
+        <Text heading={2} tone="sage" variant="eyebrow">
+          {title}
+        </Text>
+      ) : null}
       {reasons.map((reason, index) => (
         <View key={index} style={styles.row}>
           <Icon glyph={Heart} size={16} tone="sage" />
@@ -23,7 +24,6 @@ export function ReasonList({ reasons }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm },
-  row: { alignItems: "center", flexDirection: "row", gap: space.sm },
+  row: { alignItems: "center", flexDirection: "row", gap: space.md },
   text: { flex: 1 },
 });
