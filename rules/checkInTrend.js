@@ -29,9 +29,9 @@ function splitIntoBuckets(checkIns, firstDay, dayCount) {
   const daysPerBucket = Math.ceil(dayCount / MAX_POINT_COUNT);
   const buckets = [];
   let endIndex = 0;
-  while (endIndex < checkIns.length) {
+  for (let dayOffset = 0; dayOffset < dayCount; dayOffset += daysPerBucket) {
     const startIndex = endIndex;
-    const endDay = shiftDay(firstDay, (buckets.length + 1) * daysPerBucket);
+    const endDay = shiftDay(firstDay, dayOffset + daysPerBucket);
     while (endIndex < checkIns.length && checkIns[endIndex].date < endDay) endIndex += 1;
     buckets.push(checkIns.slice(startIndex, endIndex));
   }

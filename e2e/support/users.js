@@ -75,7 +75,7 @@ export async function openAs(page, user, path = "/") {
 
 function buildStorageEntries({ id: accountId, token }, syncedRecords) {
   const recordEntries = Object.entries(syncedRecords).map(([name, record]) => {
-    const value = Array.isArray(record) ? record.filter((row) => !row.deletedAt) : record;
+    const value = Array.isArray(record) ? toStoredRows(record) : record;
     return [`leeward:${accountId}:${name}`, { value, version: 1 }];
   });
   return [
@@ -83,6 +83,17 @@ function buildStorageEntries({ id: accountId, token }, syncedRecords) {
     ["leeward:device:session", { value: { accountId }, version: 1 }],
     ["leeward-dev:token", { accountId, token }],
   ];
+}
+
+// GET /sync returns rows in write order. The app stores them oldest first, without deleted rows.
+function toStoredRows(rows) {
+  return rows
+    .filter((row) => !row.deletedAt)
+    .sort((first, second) => getRowTime(first) - getRowTime(second));
+}
+
+function getRowTime(row) {
+  return Date.parse(row.date ?? row.at ?? row.startedAt ?? row.createdAt);
 }
 
 /** Runs SQL on the test database, for what no API call can arrange or see. */
