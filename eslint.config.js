@@ -42,7 +42,9 @@ module.exports = defineConfig([
   {
     rules: {
       "func-style": ["error", "declaration"],
-      // These parse every imported package; the bundler and Node already refuse a missing export.
+      // Metro bundles an import of a missing export without an error.
+      "import/named": "error",
+      // These rules parse every imported package, which is slow.
       "import/default": "off",
       "import/namespace": "off",
       "import/no-named-as-default": "off",
