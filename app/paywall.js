@@ -14,18 +14,19 @@ import { usePaywall } from "../hooks/usePaywall";
 import { t } from "../locales";
 
 export default function PaywallScreen() {
-  const { cancelled, choose, chosen, lapsed, plans, reload, restore, subscribe } = usePaywall();
+  const { cancelled, error, lapsed, plans, reload, restore, selectedPlan, selectPlan, subscribe } =
+    usePaywall();
   return (
     <Screen
       footer={
         <>
-          <ErrorText>{subscribe.error ?? restore?.error}</ErrorText>
+          <ErrorText>{error}</ErrorText>
           {cancelled ? (
             <Text centered role="status" tone="secondary" variant="label">
               {t("paywall.cancelled")}
             </Text>
           ) : null}
-          {chosen ? (
+          {selectedPlan ? (
             <Button busy={subscribe.busy} label={t("paywall.subscribe")} onPress={subscribe.run} />
           ) : null}
           <PaywallLinks onRestore={restore?.run} />
@@ -39,7 +40,9 @@ export default function PaywallScreen() {
         title={t("paywall.title")}
       />
       {plans === null ? <Loading /> : null}
-      {chosen ? <PlanChoice chosen={chosen} onChoose={choose} plans={plans} /> : null}
+      {selectedPlan ? (
+        <PlanChoice chosen={selectedPlan} onChoose={selectPlan} plans={plans} />
+      ) : null}
       {plans?.length === 0 ? (
         <StateMessage
           actionLabel={t("common.retry")}

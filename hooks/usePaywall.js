@@ -7,13 +7,14 @@ import { useSynced } from "../state/synced";
 import { explainWith, ExplainedError } from "../utils/faults";
 import { useAction } from "./useAction";
 
-/** `plans` is null while the store is asked, and empty if it has none to give. */
+/** `plans` is null while `billing.getPlans()` is pending, and empty if it fails or returns none. */
 export function usePaywall() {
   const { billing } = useServices();
   const [plans, setPlans] = useState(null);
-  const [chosenId, choose] = useState("annual");
+  const [selectedPlanId, selectPlan] = useState("annual");
   const [cancelled, setCancelled] = useState(false);
-  const chosen = plans?.find(({ id }) => id === chosenId) ?? plans?.[0];
+  const [lastAction, setLastAction] = useState(null);
+  const selectedPlan = plans?.find(({ id }) => id === selectedPlanId) ?? plans?.[0];
 
   useEffect(() => {
     if (plans === null)
@@ -21,16 +22,16 @@ export function usePaywall() {
   }, [billing, plans]);
 
   const subscribe = useAction(async () => {
-    restore.clearError();
+    setLastAction("subscribe");
     const purchase = await billing
-      .purchase(chosen.id, currentAccountId())
+      .purchase(selectedPlan.id, currentAccountId())
       .catch(explainWith("paywall.declined"));
     setCancelled(!purchase);
     if (purchase) await redeemReceipt(purchase.receipt).catch(explainWith("paywall.unconfirmed"));
   });
 
   const restore = useAction(async () => {
-    subscribe.clearError();
+    setLastAction("restore");
     const purchase = await billing.restore();
     const entitlement = purchase && (await redeemReceipt(purchase.receipt));
     if (!entitlement || entitlement.status === "expired") {
@@ -38,14 +39,16 @@ export function usePaywall() {
     }
   });
 
+  const error = lastAction === "restore" ? restore.error : subscribe.error;
   return {
-    cancelled: cancelled && !subscribe.error,
-    choose,
-    chosen,
+    cancelled: cancelled && !error,
+    error,
     lapsed: Boolean(useSynced("entitlement")?.plan),
     plans,
     reload: () => setPlans(null),
     restore: billing && restore,
+    selectedPlan,
+    selectPlan,
     subscribe,
   };
 }
