@@ -1,6 +1,7 @@
 import { and, asc, desc, eq, exists, not, or, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { z } from "zod";
+import { selectJsonRows } from "../db/jsonRows.js";
 import { posts } from "../db/schema/index.js";
 import { given, prepared } from "../db/statements.js";
 import { ApiError } from "../http/errors.js";
@@ -19,15 +20,16 @@ const PAGE_SIZE = 20;
 const parents = alias(posts, "parents");
 
 const selectFeed = prepared("select_feed", (db) =>
-  db
-    .select({ ...postFields(db), publishedAt: posts.publishedAt })
-    .from(posts)
-    .where(
-      and(isShown(db, posts), not(posts.isReply), olderThanCursor(posts.publishedAt, posts.id)),
-    )
-    .orderBy(desc(posts.publishedAt), desc(posts.id))
-    // With a bound limit, PostgreSQL rejects the generic plan and replans on every request.
-    .limit(sql`${PAGE_SIZE + 1}`.inlineParams()),
+  selectJsonRows(db, { ...postFields(db), publishedAt: posts.publishedAt }, (select) =>
+    select
+      .from(posts)
+      .where(
+        and(isShown(db, posts), not(posts.isReply), olderThanCursor(posts.publishedAt, posts.id)),
+      )
+      .orderBy(desc(posts.publishedAt), desc(posts.id))
+      // With a bound limit, PostgreSQL rejects the generic plan and replans on every request.
+      .limit(sql`${PAGE_SIZE + 1}`.inlineParams()),
+  ),
 );
 
 const selectReplies = prepared("select_replies", (db) =>
@@ -96,7 +98,8 @@ export async function readPost(db, id, userId) {
 }
 
 async function listFeed({ caller: { userId }, query }, { db }) {
-  return pageOf(await selectFeed(db, { ...query.cursor, userId }), PAGE_SIZE, publicationKeyOf);
+  const [{ rows }] = await selectFeed(db, { ...query.cursor, userId });
+  return pageOf(rows, PAGE_SIZE, publicationKeyOf);
 }
 
 async function listMine({ caller: { userId }, query }, { db }) {

@@ -2,6 +2,7 @@ import { and, eq, gt, lte, sql } from "drizzle-orm";
 import { describeAccount, ownRow } from "../account/accounts.js";
 import { describeEntitlement } from "../account/entitlement.js";
 import { describeProfile } from "../account/profile.js";
+import { selectJsonRows } from "../db/jsonRows.js";
 import { profiles, users } from "../db/schema/index.js";
 import { columnsOf, given, prepared } from "../db/statements.js";
 import { encodeCursor } from "../http/paging.js";
@@ -26,7 +27,7 @@ const selectChanges = prepared("select_changes", (db) =>
         "locale",
         "timezone",
       ]),
-      ...Object.fromEntries(KINDS.map(([name, kind]) => [name, aggregateChanges(db, kind)])),
+      ...Object.fromEntries(KINDS.map(([name, kind]) => [name, buildChangesSubquery(db, kind)])),
       profile: profiles,
     })
     .from(users)
@@ -57,27 +58,15 @@ async function getChanges({ caller, query: { cursor: after } }, { db }) {
   return changes;
 }
 
-/**
- * A JSON array of the user's records in `table` with `after < revision <= upTo`. PostgreSQL builds
- * it because Drizzle's per-field row mapping dominates the CPU time of a large sync.
- */
-function aggregateChanges(db, { fields, table }) {
-  const columns = fields.map((field) => [field, formatForJson(table[field]).as(field)]);
-  const changes = db
-    .select(Object.fromEntries(columns))
-    .from(table)
-    .where(
-      and(
-        eq(table.userId, given("userId")),
-        gt(table.revision, given("after")),
-        lte(table.revision, given("upTo")),
-      ),
-    );
-  return sql`(select coalesce(json_agg(changes), '[]') from ${changes} changes)`;
-}
-
-/** Formats a timestamp `column` as `Date.prototype.toISOString` does; others are unchanged. */
-function formatForJson(column) {
-  if (column.dataType !== "date") return sql`${column}`;
-  return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+/** A subquery for the user's records in `table` with `after < revision <= upTo`. */
+function buildChangesSubquery(db, { fields, table }) {
+  const isChanged = and(
+    eq(table.userId, given("userId")),
+    gt(table.revision, given("after")),
+    lte(table.revision, given("upTo")),
+  );
+  const changes = selectJsonRows(db, columnsOf(table, fields), (select) =>
+    select.from(table).where(isChanged),
+  );
+  return sql`${changes}`;
 }
