@@ -37,7 +37,9 @@ async function scrollUpUntilVisible(page, locator) {
 
 test("acceptance 9", async ({ page }) => {
   const user = await createMember();
-  await Promise.all([page.waitForResponse(/\/sync\b/), openAs(page, user)]);
+  // A sync would report the expiry before the Coach tab is opened.
+  await page.route(`${SERVER_URL}/sync*`, (route) => route.abort());
+  await openAs(page, user);
   await expireSubscription(user);
 
   await tab(page, "Coach").click();

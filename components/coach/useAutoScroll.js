@@ -31,11 +31,9 @@ export function useAutoScroll(lastId) {
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     const offset = contentOffset.y;
     const viewport = layoutMeasurement.height;
-    const targetOffset = getTargetOffset({
-      ...heights.current,
-      content: contentSize.height,
-      viewport,
-    });
+    // onContentSizeChange can arrive before or after the scroll event that the change causes.
+    const content = Math.min(contentSize.height, heights.current.content);
+    const targetOffset = getTargetOffset({ anchor: heights.current.anchor, content, viewport });
     // The offset also falls when the viewport grows, as it does when the keyboard closes.
     const isUserScrollingUp =
       offset < previousScroll.current.offset && viewport === previousScroll.current.viewport;
