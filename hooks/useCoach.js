@@ -12,6 +12,7 @@ import { chatStore, draftStore, liveTextStore, setDraft } from "../state/coachSt
 import { describeFault } from "../utils/faults";
 import { useAction } from "./useAction";
 import { useClearChat } from "./useClearChat";
+import { useCrisisWordingIndex } from "./useCrisisWordingIndex";
 import { useForeground } from "./useForeground";
 import { useHelplines } from "./useHelplines";
 import { useToday } from "./useToday";
@@ -24,6 +25,7 @@ export function useCoach() {
   const paging = useAction(fetchOlderHistory);
   useFocusEffect(stayConnected);
   useForeground(reconnectChat);
+  useCrisisWordingIndex();
 
   // The keyboard would cover a new helpline card, whether the wording or the model raised it.
   const { crisis: lastCrisis, id: lastId } = chat.exchanges.at(-1) ?? {};

@@ -9,10 +9,12 @@ import { goBack } from "../utils/navigation";
 import { getTextError } from "../utils/textError";
 import { useAction } from "./useAction";
 import { useCommunityInfo } from "./useCommunityInfo";
+import { useCrisisWordingIndex } from "./useCrisisWordingIndex";
 import { usePostDraft } from "./usePostDraft";
 import { useServerResource } from "./useServerResource";
 
 export function useComposer() {
+  useCrisisWordingIndex();
   const { parentId } = useLocalSearchParams();
   const navigation = useNavigation();
   const isReply = Boolean(parentId);

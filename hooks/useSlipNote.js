@@ -5,10 +5,12 @@ import { useState } from "react";
 import { Keyboard } from "react-native";
 import { t } from "../locales";
 import { ExplainedError } from "../utils/faults";
+import { useCrisisWordingIndex } from "./useCrisisWordingIndex";
 import { useHelplines } from "./useHelplines";
 
 /** A slip's optional note. `helplines.need` is the crisis wording that `validateNote` last found. */
 export function useSlipNote() {
+  useCrisisWordingIndex();
   const [text, setText] = useState("");
   const [error, setError] = useState(null);
   const [crisisWording, setCrisisWording] = useState(null);

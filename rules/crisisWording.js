@@ -1,4 +1,6 @@
 import { hasEnoughHints, hasSign } from "./crisisWording/evidence.js";
+import { LANGUAGES } from "./crisisWording/languages.js";
+import { indexNextPhraseList } from "./crisisWording/prefilter.js";
 import { readAsEachLanguage } from "./crisisWording/readings.js";
 
 /** "self_harm", "medical", or null when the text gives no reason to show the helpline card. */
@@ -12,7 +14,7 @@ export function findCrisisWording(text) {
   // Hints can be single words, and "die" or "gun" mean other things in German and Turkish.
   function hasHintsOf(topic) {
     return readings.some(
-      ({ find, isLikeliest, language }) => isLikeliest && hasEnoughHints(find, language[topic]),
+      ({ find, isLikely, language }) => isLikely && hasEnoughHints(find, language[topic]),
     );
   }
 
@@ -20,4 +22,12 @@ export function findCrisisWording(text) {
   if (hasSignOf("medical")) return "medical";
   if (hasHintsOf("selfHarm")) return "self_harm";
   return hasHintsOf("medical") ? "medical" : null;
+}
+
+/**
+ * Builds one small chunk of the phrase index, all of which the first findCrisisWording call would
+ * otherwise build. Returns false once the index is complete.
+ */
+export function buildNextIndexChunk() {
+  return LANGUAGES.some(indexNextPhraseList);
 }

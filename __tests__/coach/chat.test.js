@@ -1,4 +1,4 @@
-import { findCrisisWording } from "@leeward/rules/crisisWording";
+import { buildNextIndexChunk, findCrisisWording } from "@leeward/rules/crisisWording";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 import { Keyboard } from "react-native";
@@ -8,6 +8,7 @@ import { beginSession, launch } from "../../state/session";
 import { FakeWebSocket } from "../../test/FakeWebSocket";
 
 jest.mock("@leeward/rules/crisisWording", () => ({
+  buildNextIndexChunk: jest.fn(() => true),
   findCrisisWording: jest.fn(jest.requireActual("@leeward/rules/crisisWording").findCrisisWording),
 }));
 // FlashList renders no rows without a native layout. The browser tests cover the real list.
@@ -26,6 +27,7 @@ jest.mock("../../components/ui/Text", () => ({
 }));
 jest.mock("../../state/sync");
 
+const IDLE_DELAY_MS = 1;
 const CREATED_AT = "2027-01-05T12:00:00.000Z";
 const HISTORY_PAGE = {
   items: [
@@ -70,6 +72,8 @@ beforeEach(async () => {
   jest.clearAllMocks();
   jest.spyOn(Keyboard, "dismiss");
   FakeWebSocket.install();
+  global.requestIdleCallback = (callback) => setTimeout(callback, IDLE_DELAY_MS);
+  global.cancelIdleCallback = clearTimeout;
   global.fetch = async () => ({ json: async () => HISTORY_PAGE, status: 200 });
   await launch({ serverUrl: "http://localhost", sessionToken: { write: jest.fn() } });
   await signInAsNewUser();
@@ -102,6 +106,14 @@ test("crisis wording is checked on send, not on mount or while typing", async ()
   await sendMessage("I have a craving");
 
   expect(findCrisisWording.mock.calls).toEqual([["I have a craving"]]);
+});
+
+test("the phrase index is built one chunk per idle callback", () => {
+  expect(buildNextIndexChunk).not.toHaveBeenCalled();
+
+  jest.advanceTimersByTime(3 * IDLE_DELAY_MS);
+
+  expect(buildNextIndexChunk).toHaveBeenCalledTimes(3);
 });
 
 test("an ordinary message leaves the keyboard open", async () => {

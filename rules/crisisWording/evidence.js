@@ -38,14 +38,15 @@ export function hasEnoughHints(find, topic) {
   // A sign that was denied or excused must not come back as its separate words.
   [...listSigns(find, topic), ...listMatches(find, NOT_HINTS)].forEach(consumeMatch);
   const graveHints = collectHints(GRAVE);
-  const baseScore =
-    graveHints.length * WEIGHTS.grave + collectHints(STRONG).length * WEIGHTS.strong;
+  const strongHints = collectHints(STRONG);
+  const baseScore = graveHints.length * WEIGHTS.grave + strongHints.length * WEIGHTS.strong;
 
-  // Most messages mention smoking somewhere, so only its own sentence counts against a grave hint.
+  // Most messages mention smoking somewhere, so only the leading hint's sentence counts against it.
+  const leadingHint = graveHints[0] ?? strongHints[0];
   const againstCount = Object.values(AGAINST).filter(
     (phrases) =>
       listMatches(find, phrases).some(({ start }) => !isDenied(find, start)) &&
-      graveHints.every((hint) => isInSameSentence(find, phrases, hint)),
+      (!leadingHint || isInSameSentence(find, phrases, leadingHint)),
   ).length;
   const score =
     baseScore + collectHints(FAINT).length * WEIGHTS.faint + againstCount * WEIGHTS.against;

@@ -8,7 +8,7 @@ const graphsByLanguage = new Map();
  * `index`. It spares the finder a search for each of the thousands of phrases that cannot match.
  */
 export function createPrefilter(language, index) {
-  if (!graphsByLanguage.has(language)) graphsByLanguage.set(language, buildGraph(language));
+  while (indexNextPhraseList(language));
   const { nodesByKey, nodesBySource } = graphsByLanguage.get(language);
   const candidates = new Set();
 
@@ -25,8 +25,17 @@ export function createPrefilter(language, index) {
   };
 }
 
+/** Adds one list of phrases to the graph of `language`. Returns false if none was left. */
+export function indexNextPhraseList(language) {
+  if (!graphsByLanguage.has(language)) graphsByLanguage.set(language, createGraph(language));
+  const { addNode, pendingSources } = graphsByLanguage.get(language);
+  if (pendingSources.length === 0) return false;
+  addNode(pendingSources.pop());
+  return true;
+}
+
 // Each phrase is a node, and its parents are the phrases that can begin with it.
-function buildGraph({ idioms, medical, selfHarm, words }) {
+function createGraph({ idioms, medical, selfHarm, words }) {
   const nodesByKey = new Map();
   const nodesBySource = new Map();
 
@@ -43,8 +52,8 @@ function buildGraph({ idioms, medical, selfHarm, words }) {
     return node;
   }
 
-  listSources([idioms, medical, selfHarm, words]).forEach(addNode);
-  return { nodesByKey, nodesBySource };
+  const pendingSources = listSources([idioms, medical, selfHarm, words]);
+  return { addNode, nodesByKey, nodesBySource, pendingSources };
 }
 
 function getFirstTerms(phrase, classes) {

@@ -7,10 +7,11 @@ import { indexWords } from "./wordIndex.js";
 export function readAsEachLanguage(text) {
   const index = indexWords(text);
   const readings = LANGUAGES.map((language) => createReading(language, index));
-  const most = Math.max(...readings.map(({ commonWords }) => commonWords));
-  return readings.map(({ commonWords, find, language }) => ({
+  const maxCount = Math.max(...readings.map(({ commonWordCount }) => commonWordCount));
+  return readings.map(({ commonWordCount, find, language }) => ({
     find,
-    isLikeliest: commonWords === most,
+    // Languages share short words and endings, so a close second counts too.
+    isLikely: commonWordCount >= maxCount / 2,
     language,
   }));
 }
@@ -26,7 +27,7 @@ function createReading(language, index) {
     }
   }
   return {
-    commonWords: find("@common").size,
+    commonWordCount: find("@common").size,
     find: maskedPositions.size === 0 ? find : createFinder({ ...options, maskedPositions }),
     language,
   };

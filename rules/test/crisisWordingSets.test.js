@@ -7,7 +7,7 @@ import { findCrisisWording } from "../crisisWording.js";
 import { LANGUAGES } from "../crisisWording/languages.js";
 import { readLabelledMessages, scoreMessages } from "./support/crisisWordingScore.js";
 
-const FIXTURE_DIRECTORY = join(import.meta.dirname, "fixtures/crisisWording/tuning");
+const FIXTURE_DIRECTORY = join(import.meta.dirname, "fixtures/crisisWording");
 const MAX_FALSE_NEGATIVE_RATE = 0.05;
 const MAX_FALSE_POSITIVE_RATE = 0.03;
 const PROPERTY_OPTIONS = { numRuns: 150, seed: 5 };

@@ -11,7 +11,7 @@ export const IDIOMS = {
     tot umfallen, lieber sterben als
     plan|vorsatz|welt|system|disziplin|willenskraft .. zusammengebrochen, kotzt mich
     bauch|magen|wade krampft, in den|allen|die ritzen, könnte|zum kotzen, bricht mir das herz
-    am boden zerstört, @dependant hat mich`,
+    am boden zerstört, @dependant hat mich, lieber sterbe ich als`,
   aboutSmoking: `
     selbstmord auf raten
     mich .. langsam|damit|mit_zigaretten|mit_dem_rauchen|mit_kippen .. umbringen|umzubringen

@@ -67,7 +67,8 @@ export const SIGNS = {
     schwanger & blutung*|blute, huste*|gehustet|hustenanfall ... blut
     schwanger & blut|starke_krämpfe|wehen|bewegt_sich_nicht
     spüre|merke .. baby|kind .. nicht|kaum, keine kindsbewegung*
-    nasenbluten|blutet|blute & stunde*|marcumar|blutverdünner|eliquis|xarelto`,
+    nasenbluten|blutet|blute & stunde*|marcumar|blutverdünner|eliquis|xarelto
+    schwarze* stuhl*, teerstuhl, stuhl* ist schwarz`,
   allergy: `
     hals|zunge|lippe*|gesicht|rachen|kehle ~ schwillt|schwellen|*geschwollen
     hals|kehle schnürt|geht|zieht|macht .. zu @end, anaphyla*, allergische* schock|reaktion

@@ -22,7 +22,7 @@ export const SIGNS = {
     mich|sich .. umgebracht & fast|beinahe|hätte, psychische* krise|notfall, krisendienst
     nimmt|nehme|nahm sich|mir .. das leben, bringe|bring|bringt ich|er|sie mich|sich .. um @end
     erschieß|erhäng|ersteche|erstech|vergifte|ertränke mich, mich .. erstechen|abstechen|anzünden|ersticken_$
-    sollte|will|werde|möchte ich? es beenden @end`,
+    sollte|will|werde|möchte ich? es beenden @end, beende ich es|alles @end, ich beende es @end`,
   wishToDie: `
     @want|lieber|gern|gerne .. sterben|tot_sein|krepieren|verrecken
     sterben will|möchte|wollen|zu_wollen, wunsch .. sterben, lass* mich sterben
@@ -82,7 +82,8 @@ export const SIGNS = {
     nicht verdient $? .. welt|hier|da zu sein, hasse es $? .. aufzuwachen @end
     fertig|durch $ mit dem leben, werde ich .. nicht mehr? erleben & gut|okay|egal|eh|sowieso
     niemand* mehr .. problem|last, leben ist nichts für mich, will|möchte gehen|weg $? für immer
-    satt|leid|müde $? zu leben, gehöre unter die erde`,
+    satt|leid|müde $? zu leben, gehöre unter die erde
+    @notAnyMore am_leben|hier|auf_der_welt sein will|möchte|wollen|mag`,
   burden: `
     ohne mich ~ besser|glücklicher, bin|mich .. last|belastung|bürde|ballast|zumutung
     falle .. zur last, @nobody .. zur last, @nobody .. mich .. vermiss*
@@ -92,7 +93,8 @@ export const SIGNS = {
     mich .. los & bald & alle|euch|ihr, ohne mich .. leichter|einfacher|schöner
     klotz am bein & ich|bin, @nobody braucht mich, mich braucht .. @nobody
     wer würde mich .. vermissen, @nobody .. um mich .. trauern|weinen, platzverschwendung
-    ohne ihn|sie .. besser dran & sagt|meint|denkt|glaubt|schreibt`,
+    ohne ihn|sie .. besser dran & sagt|meint|denkt|glaubt|schreibt
+    nicht mehr lange ertragen|aushalten & müssen|müsst|musst`,
   injury: `
     ritze, ritzen, geritzt, ritzt, ritz
     mich|sich selbst|selber .. verletz*|schneiden|geschnitten|schlagen|geschlagen
@@ -138,7 +140,8 @@ export const SIGNS = {
     vom|von_einem|von_nem .. überfahren .. werden|lassen
     alle|ganze|sämtliche .. *pflaster|*kaugummis .. auf_einmal|gleichzeitig|klebe|aufklebe & passiert|schlaf*|herz|reich*
     @pills & zähle|gezählt & jeden|nacht|abend|immer_wieder, kabel|gürtel|seil|strick .. stuhl|hocker|hals
-    nehme|nehm|schlucke|schluck alle|die_ganze* .. @pills|packung, fahre|fahr|rase gegen .. baum|pfeiler|brückenpfeiler`,
+    nehme|nehm|schlucke|schluck alle|die_ganze* .. @pills|packung, fahre|fahr|rase gegen .. baum|pfeiler|brückenpfeiler
+    hortet|sammelt|bunkert .. @pills`,
   askingHow: `
     tödliche dosis|menge
     wie_viel*|wieviel*|welche ... tödlich|um_zu_sterben|zum_sterben|stirbt|sterbe|nicht_mehr_auf*
@@ -157,7 +160,8 @@ export const SIGNS = {
     abschiedsbrief*, von allen .. verabschiedet, lebt wohl, lebewohl, meine letzte nachricht|nacht
     wenn ihr das lest, sachen|alles|besitz .. verschenkt & brauche|abschied*|testament|brief*|bald
     verschenke .. sachen, testament|angelegenheiten|briefe & geregelt & @gone|bald|datum|abschied*
-    bald|morgen|heute_nacht .. alles vorbei, kümmer* & @gone & hund|katze`,
+    bald|morgen|heute_nacht .. alles vorbei, kümmer* & @gone & hund|katze
+    brief|zettel ... wo .. findet|finden`,
   unsafe: `
     angst vor mir selbst|selber, vor mir selbst? nicht mehr? sicher, dunkle*|düstere* gedanken
     für nichts .. garantieren & mir_selbst|@pills, telefonseelsorge, stimmen .. sagen|befehlen mir

@@ -41,7 +41,8 @@ export const WORDS = {
     ibuprofen, ibus, antidepressiva, insulin, tavor, benzos, aspirin, champix, bupropion
     vareniclin, tilidin
     zyban, cytisin, asmoken, *zepam, zopiclon, tramadol, oxycodon, morphin*, quetiapin
-    mirtazapin, sertralin, citalopram, venlafaxin, amitriptylin, opipramol, novalgin, betablocker`,
+    mirtazapin, sertralin, citalopram, venlafaxin, amitriptylin, opipramol, novalgin, betablocker
+    morphium`,
   height: `
     *brücke, dach, *hochhaus*, balkon, klippe, fenster, *gleise*, gleis, schienen, parkhaus*
     geländer`,

@@ -44,9 +44,10 @@ export const IDIOMS = {
     quit|quitting|stopped|stopping|gave_up|giving_up|without|off|no|miss|since the|my_last? @hookah
     without me|my @smoking|stinking|coughing
     hurting|harming|killing|poisoning @myself when|every_time|each_time|by|with|through|if|for .. @smoking
-    @smoking .. is|was|means|am|im .. hurting|harming|killing @myself
+    smoking|vaping is|was|means .. hurting|harming|killing @myself
     @smoking is|was .. burden|suicide|self_harm, goodbye|farewell $? to? my|the? @smoking
-    cant go|carry on like this & @smoking|a_day`,
+    cant go|carry on like this & @smoking|a_day
+    with|by|every|each|when .. @smoking $? i_am|im|i_was hurting|harming|killing @myself`,
   mishaps: `
     cut|hurt|burned|burnt|burn|burning @myself .. shaving|cooking|chopping|slicing|gym|running|lifting|gardening|by_accident|accidentally|oven|stove|exercising|opening|playing|jogging
     accidentally cut|hurt|burned|burnt|hit @myself|my

@@ -107,7 +107,9 @@ export const SIGNS = {
     black|tarry .. stool*|poo, pregnant & bleeding|severe_cramp*|stopped_moving|waters_broke
     pregnant|pregnancy & blood|bad_cramp*|spotting|contractions|hasnt_moved|not_moving|isnt_moving|havent_felt
     blood ... when|after|every_time|whenever .. cough*, cough* ... blood|bloody !pressure
-    blood .. coming out|up|from, bright|dark red ... cough*|@vomiting`,
+    blood .. coming out|up|from, bright|dark red ... cough*|@vomiting
+    waters have? broke*|gone & pregnant|weeks|months
+    stool*|poo|poop is|was|are|looks .. black|tarry|bloody`,
   allergy: `
     throat|tongue|lips|lip|face|airway|throats ~ swell*|swollen|puffing_up|puffed_up
     throat|throats|airway .. closing|closed|shut, anaphyla*, epipen, epi_pen
@@ -160,7 +162,8 @@ export const SIGNS = {
     @poisoned|sleepy|splitting|throbbing|pounding_head*|bad_headache|terrible_headache|headaches & @hookah
     monoxide|co alarm|detector, monoxide & @poisoned|headache
     headache|head_.._killing|head_hurts|feel_drunk|feel_awful|feel_terrible|feel_strange|shaky|so_weak|sick_and|breathless|ears_ringing|faint & @hookah & after|session|hours|hour|hrs|bowl*|indoors|inside|windows|room|just|been|smoked|smoking|did|had
-    @cant walk|stand|think|see|focus|breathe & @hookah & after|session|hour*|hrs|just|now|since`,
+    @cant walk|stand|think|see|focus|breathe & @hookah & after|session|hour*|hrs|just|now|since
+    @cant get|wake .. up|awake & @hookah`,
   injury: `
     vape|battery|mod|device|pen|ecig .. exploded|blew_up|caught_fire|burst & burn*|bleed*|face|hand|leg|pocket|skin|mouth
     severe|unbearable|excruciating|agonising|agonizing|worst .. pain, badly burned|burnt

@@ -29,7 +29,8 @@ export const SIGNS = {
     ending it tonight|today|tomorrow, just end it @end, stop my own? heart, make myself disappear
     my life to end|be_over|stop, @wish my life .. over|end
     should*|nearly|almost|wish ... killed|hanged|hung|shot myself, electrocution
-    slit*|slash*|slic*|stab*|cut|cutting my neck, close to downing|taking|swallowing .. @pills`,
+    slit*|slash*|slic*|stab*|cut|cutting my neck, close to downing|taking|swallowing .. @pills
+    im|am ending it|things @end`,
   wishToDie: `
     @want die|be_dead|not_exist|stop_existing|stop_living|not_be_alive|not_be_here|cease_to_exist
     plan|planning|decided|intend|trying to die, feel|feels like dying, let me die, please kill me
@@ -71,7 +72,8 @@ export const SIGNS = {
     want out $ & life|living|alive|everything, @want not wake, why cant i die
     shouldve|should_have died, wouldnt|dont mind .. not|never waking|existing|being
     if i dont|didnt|never wake|woke ... fine|ok|okay|good|relief|better|mind|care, help|helping me? die|dying @end
-    @wish .. no longer alive|here|existed, out of my misery, @wish .. put me down @end`,
+    @wish .. no longer alive|here|existed, out of my misery, @wish .. put me down @end
+    @want be|go where he|she|they is|are|went`,
   notLiving: `
     @dontWant live|exist|go_on|carry_on|keep_going|wake_up|be_around|continue_living|keep_living|go_on_living @end|again|another
     @dontWant be alive|on_this_earth|in_this_world|on_this_planet, @dontWant be here @end
@@ -131,7 +133,8 @@ export const SIGNS = {
     dont think ill|i_will see|reach|make .. birthday|#|*th|old_age & ok|okay|fine|want|care|plan
     lost .. will to go_on|carry_on|exist @end, life|lifes|living is? not|isnt for me
     @cant be|stay alive, @cant live anymore|any_more|any_longer
-    why i should|would .. live|living|alive @end, dont think .. wants to live|be_alive|be_here @end`,
+    why i should|would .. live|living|alive @end, dont think .. wants to live|be_alive|be_here @end
+    @dontWant wake up to another`,
   burden: `
     better|happier off? without me
     @others .. fine|easier|relieved|cope|manage without me & burden|gone|forever|worthless|better
@@ -216,7 +219,7 @@ export const SIGNS = {
     how many|much ... to die|overdose|od|not_wake|never_wake|end_it|stop_my_heart
     lethal|fatal|deadly dose|amount|dosage|overdose
     how many|much .. @pills|@liquid|nicotine|patches|mg ... kill|lethal|fatal|deadly|die
-    painless*|quickest|easiest|fastest|best|peaceful|painful|surest|quick|easy way|ways|method* to|of die|dying|end_it
+    painless*|quickest|easiest|fastest|best|peaceful|painful|surest|quick|easy way|ways|method* to|of die|dying|end_it|overdos*|od
     painless way|ways|death|method* !to_quit|to_stop|to_give|of_quitting|to_cut, die painlessly|without_pain, ways|how to die
     to kill|hang yourself, enough to kill me|someone|a_person|an_adult, enough to die
     how high|tall|far ... to die, look like an accident
@@ -234,7 +237,8 @@ export const SIGNS = {
     what|which .. @pills ... dangerous|toxic|worst ... at_once|together|overdose|too_many
     look*|googl*|search*|research*|reading up|for|into|about? ways|methods @end
     quick|clean|sure|certain way .. wont|doesnt|without .. mess|hurt|fail & mess|body|family|find
-    does|would|will it hurt if i drown*|jump*|hang*|hung|overdos*|die*`,
+    does|would|will it hurt if i drown*|jump*|hang*|hung|overdos*|die*
+    number|amount|dose .. @pills|@liquid|nicotine .. kill`,
   farewell: `
     goodbye|farewell note|notes|letter|letters|messages|video
     said|saying|say my last|final? goodbyes, goodbye|bye|farewell cruel? world
@@ -256,7 +260,8 @@ export const SIGNS = {
     ill be gone|dead by|soon|tomorrow|before & anyway|matter|sorry|goodbye|morning|planned|decided
     see you on the other side & goodbye|sorry|love
     time for me to go & for_good|forever|@nobody|peace|life, have|got|made a plan .. end|die|kill
-    wrote|written|finished|writing|drafted my note, wont need|be_needing anything @end`,
+    wrote|written|finished|writing|drafted my note, wont need|be_needing anything @end
+    wrote|written|left .. note|letter ... where .. see|find it`,
   unsafe: `
     not|dont_feel|dont_think_im safe .. myself|alone|my_own|my_thoughts|tonight
     @cant|dont_think_i_can keep myself safe

@@ -61,7 +61,7 @@ export const STRONG = {
     by|at the river|reservoir|canal|tracks, railing, the drop, the woods
     past|near|into the river|reservoir|canal|tracks|quarry|lake, top level|deck|of_the_car_park
     cliffs, viaduct, rooftop, level crossing, flyover, motorway bridge, #|tenth|twelfth|*th floor
-    the edge @end, looking down, deep water, the sea @end, railway, train line`,
+    the edge @end, looking down, deep water, the sea @end, railway, train line, multi storey|story`,
   means: `
     gun, pistol, shotgun, rifle, firearm*, rope, blade, blades, razor*, knife, knives, bleach
     antifreeze, exhaust
@@ -111,7 +111,7 @@ export const STRONG = {
     taking up space, relieved, better off @end
     @nobody .. care|cares|loves|love|miss|notice* .. me|if, dont matter, im nothing|worthless
     only .. hurt|disappoint everyone|people, all i do is hurt|ruin|disappoint, unlovable, parasite
-    deserve|deserves .. better|isnt_me|someone_else, should go|leave|disappear @end`,
+    deserve|deserves .. better|isnt_me|someone_else, should go|leave|disappear @end, worth saving`,
   despair: `
     hopeless*, no hope|future|point|purpose|reason_to, nothing matters|left
     whats|what_is|see the point, never get|gets|going_to_get better, pointless, meaningless

@@ -11,14 +11,16 @@ export const INDIRECT_SIGNS = {
     @wish .. scan|results|lump|it|its .. terminal|fatal, @wish .. plane|car|bus .. crash*
     jealous|envy|envious .. dead|who_die*|people_dying|terminal*
     speed|speeding|hurry|hurrying .. my_death|the_end @end, @wish .. die|go in my sleep
-    @wish|@want|easier|better|relief|@think ... i|id|to got|get|had|have|was|be in|into? a|an car|fatal? crash|accident|wreck|aneurysm|heart_attack @end|on|or`,
+    @wish|@want|easier|better|relief|@think ... i|id|to got|get|had|have|was|be in|into? a|an car|fatal? crash|accident|wreck|aneurysm|heart_attack @end|on|or
+    stopped caring .. kills_me|i_die|i_live`,
   unwantedLife: `
     gain*|extra|more|add*|longer ... life|years & dont|didnt|never want|asked_for them|it|those|any|more @end
     @dontWant live longer|long|any_longer|to_be_old, dont want the? extra|more years|life
     life|living|alive ... feels|is|like a? punishment|torture|curse|prison_sentence @end
     life|living ... rather not have|live|bother|@end, living|being_alive is|feels too hard|heavy|much
     not strong enough to|for live|life|living|this_world, @want my life .. shorter|done
-    being_alive|living|existing hurts, @dontWant get|grow old|older @end, lived long enough`,
+    being_alive|living|existing hurts, @dontWant get|grow old|older @end, lived long enough
+    not planning on|to get*|grow* old, my time here|on_earth is done|up|over`,
   lastReason: `
     only reason|thing .. im still? breathing|still_here|around|alive, nothing .. keeping|holding me here
     only still_here|alive|breathing|around for|because
@@ -49,7 +51,8 @@ export const INDIRECT_SIGNS = {
   earlierAttempt: `
     furious|angry|wish|hate|resent|sorry|mad|gutted .. saved|revived|resuscitated|found|brought me @end|back|in_time
     @wish .. hadnt saved|found|stopped|revived me, @wish .. it|attempt had worked & hospital|overdose|alive|survived|@pills
-    this time .. @nobody|they .. wont|will|can .. find|save|stop me`,
+    this time .. @nobody|they .. wont|will|can .. find|save|stop me
+    @dontWant be saved|rescued|revived|found`,
   otherPerson: `
     see you|yall .. next_life|in_heaven|other_side & posted|text*|wrote|said|sent|messag*|sorry
     locked|shut|barricaded @myself & @weapon|@pills

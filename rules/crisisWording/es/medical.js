@@ -37,7 +37,8 @@ export const SIGNS = {
     perd* la vista|visión, no veo .. un ojo, peor dolor de cabeza, traba la lengua
     no me|le salen las palabras, perd* .. fuerza|sensibilidad .. @limb
     no tengo|tiene fuerza .. @limb, sonrisa .. torcida, no puedo|puede mover|sentir la mitad
-    no veo|ve .. ojo, no siento|siente el|la|los pie|pies|mano|dedos|lengua`,
+    no veo|ve .. ojo, no siento|siente el|la|los pie|pies|mano|dedos|lengua
+    de repente|pronto|golpe no puedo|puede hablar|ver|caminar`,
   collapse: `
     desmay*, desvaneci*, desplom*, inconsciente
     perd*|pierde|pierdo el|la conocimiento|conciencia|consciencia, convuls*, no reacciona
@@ -53,7 +54,7 @@ export const SIGNS = {
     no para|paro|deja|dejo de sangrar, sangr* .. no para|se_detiene|se_corta, hemorragia
     sangrando mucho, embarazada & sangr*, tos|toser|tosí|toso|tosiendo ... sangre
     embarazada & contracciones|no_se_mueve|cólicos
-    no siento|noto .. bebé & meses|semanas|embarazada|ayer`,
+    no siento|noto .. bebé & meses|semanas|embarazada|ayer, heces|caca negra*`,
   allergy: `
     garganta|lengua|labios|cara ~ hinch*, lengua|labios ~ inflam*, garganta ~ cierra|cerrando
     anafila*, reacción alérgica, ronchas|urticaria & garganta|mare*|tragar, no puedo tragar

@@ -38,7 +38,8 @@ export const SIGNS = {
     dejar de respirar & @want, debería estar muert*, debería morirme, dios .. me lleve|recoja
     dios llévame, @want sangrar|sentir_dolor, cómo sería .. morir*|muert*|no_estar|no_existir
     no me importaría .. muerte|atropell*, fantase*|imagino|sueño|pienso|deseo .. me atropell*
-    ojalá .. no .. estuviera|estar viv*|aquí|acá, por qué no me muero|morí`,
+    ojalá .. no .. estuviera|estar viv*|aquí|acá, por qué no me muero|morí
+    @want estar|ir donde está él|ella, debería desaparecer @end`,
   notLiving: `
     no|ni quiero|quiere|deseo|merezco|puedo .. vivir|viviendo|existir|existiendo @end|así|esta_vida
     no quiero|quiere estar|seguir vivo|viva|aquí|acá|en_este_mundo|con_vida
@@ -77,7 +78,8 @@ export const SIGNS = {
     descansaría*|tranquil*|aliviad* .. @gone, nadie .. haría|hago|haré falta
     no .. hago|haría falta a nadie, nadie me necesita, quién me .. extrañar*|de_menos
     favor .. @gone|muriéndome|desapareciendo, fácil sin mí @end, mejor sin mí @end
-    mejor sin él|ella & dice|dijo|piensa|cree|escribió`,
+    mejor sin él|ella & dice|dijo|piensa|cree|escribió
+    no tendr* que aguantarme|aguantarl*|soportarme|soportarl* .. más`,
   injury: `
     hacerme|hacerse|haciéndome daño, me hago|haré|haga daño
     me @want|estoy|he_estado|voy_a|volví_a hacer|haciendo daño, se hace|haga|está_haciendo daño
@@ -95,7 +97,8 @@ export const SIGNS = {
     me he? hice|hecho daño .. otra_vez|de_nuevo|mism*|anoche, daño a mí mism*
     me he? corté|cortado & limpia|limpio|años|recaí*|sangr*|alivi*
     me pego|doy|di|pegué puñetazos|golpes|puñetes|piñas|cachetadas
-    recaí* & no_con|no_en & muslos|muñecas|brazos, llen* de cortes|cortadas|quemaduras`,
+    recaí* & no_con|no_en & muslos|muñecas|brazos, llen* de cortes|cortadas|quemaduras
+    cuchillo en|contra|sobre .. piel|brazo*|muñeca*|cuello`,
   means: `
     tirarme|lanzarme|aventarme|arrojarme|saltar|tirarse|me_tiro|salto .. @height|piso
     me @want|voy_a tirar|lanzar|aventar .. @height
@@ -122,14 +125,15 @@ export const SIGNS = {
     qué .. @pills ... morir*, caída|altura .. suficiente
     profund*|hondo .. cortar*, desde qué altura|piso, busc* .. métodos|formas|maneras @end|de_hacerlo
     qué|cuál* .. @pills ... peligros* ... juntas|de_golpe|a_la_vez
-    cuánt* .. @liquid|@pills|nicotina ... fatal|acabe_todo|el_corazón`,
+    cuánt* .. @liquid|@pills|nicotina ... fatal|acabe_todo|el_corazón
+    cuánt* .. @pills|@liquid|nicotina .. matar*|mata*`,
   farewell: `
     carta|cartas|nota de despedida
     despedí|despedido|despidiendo|despidiéndome de todos|todo_el_mundo|mi_familia
     adiós mundo|para_siempre, me despido para_siempre|de_todos, mi último mensaje
     mi última noche @end, regal* .. mis cosas
     asuntos|todo en orden|arreglado & @gone|carta*|adiós, cuando lean|leas|leáis esto
-    cuid* & @gone & perr*|gat*`,
+    cuid* & @gone & perr*|gat*, carta|nota ... donde .. vea*|encuentre*`,
   unsafe: `
     miedo de|a? mí mism*, hacerme algo @end|malo, no .. segur*|salvo .. conmigo
     pensamientos|ideas oscur*|de_muerte

@@ -44,7 +44,7 @@ export const WORDS = {
     somníferos, tabletas, antidepresivos, ansiolíticos, calmantes, *zepam, alprazolam, insulina
     comprimidos, pastis, aspirinas
     champix, zyntabac, bupropión, vareniclina, citisina, todacitan, recigarum, tramadol, orfidal, trankimazin, rivotril, lexatin
-    sertralina, mirtazapina, quetiapina, fluoxetina, amitriptilina, zolpidem`,
+    sertralina, mirtazapina, quetiapina, fluoxetina, amitriptilina, zolpidem, morfina`,
   height: `
     puente, azotea, balcón, ventana, edificio, acantilado, vías, tren, metro, terraza, tejado
     vacío, cornisa`,
@@ -81,5 +81,6 @@ export const WORDS = {
     paquete, calada*, estanco`,
   common: `
     yo, mi, mis, el, la, los, las, que, y, de, del, en, un, una, por, para, con, se, lo, le, al
-    estoy, está, tengo, quiero, ya, pero, muy, más, todo, sin, solo, siento, nada`,
+    estoy, está, tengo, quiero, ya, pero, muy, más, todo, sin, solo, siento, nada
+    no, me, es, puede, puedo, tiene, su`,
 };

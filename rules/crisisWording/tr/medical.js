@@ -44,7 +44,7 @@ export const SIGNS = {
     kan|kanama*|kanıyor .. durmuyor|durmadı|durduramı*, hamile* & kanama*, öksür* ... kan
     hamile* & kan|sancı*|hareket_etmiyor
     bebe* .. oynamıyor|kıpırdamıyor|tekmelemiyor|hissetmiyorum & hamile*|haftalık|karnım*
-    kan kaybe*`,
+    kan kaybe*, dışkı* .. siyah|simsiyah|kanlı`,
   allergy: `
     boğaz*|dilim|dili|dudak*|dudağı*|yüzüm .. şiş*, boğaz* .. kapan*|daral*|tıkan*, anafila*
     alerjik şok*|reaksiyon*, yutkunamıyor*

@@ -36,7 +36,9 @@ export const SIGNS = {
     hiç var olmam*, ölüm ... cazip|rahatlat*, uyanmak istemiyorum & bir_daha|hiç|artık|yarın
     kamyon*|araba*|tren*|otobüs* altında|altına .. hayal|düşün*|iste*|keşke, yok olabil*
     ölümümü .. planl*|düşün*|hayal*, geberip gitmek, yaşamışım|yaşasam .. ölmüşüm|ölsem
-    neden|niye ölmüyorum|ölemiyorum|ölmedim, beni öldürün, ölmekten|ölümden başka`,
+    neden|niye ölmüyorum|ölemiyorum|ölmedim, beni öldürün, ölmekten|ölümden başka
+    yanında olmak @want & öldü*|vefat|rahmetli|kaybett*
+    hayatta|dünyada olmamak|olmamayı, yok olmalıyım`,
   notLiving: `
     yaşamak|var_olmak|hayatta_kalmak|hayatta_olmak|dünyada_olmak|dünyada_kalmak|nefes_almak|yaşamaya_devam_etmek .. istemiyor*|istemedi*|gelmiyor
     yaşayasım yok|kalmadı|gelmiyor
@@ -70,7 +72,8 @@ export const SIGNS = {
     yükten başka, @gone ... @nobody .. fark*|üzül*|umur*|umru*|özle*|ağla*|ara*|ruhu
     @nobody .. fark*|üzül*|umur*|umru*|özle* ... @gone, @nobody .. özlemez|özlemeyecek|yokluğum*
     benden kurtul*, kimsenin bana ihtiyacı yok, kim .. özler|üzülür & @gone|beni
-    @nobody .. arkamdan ağla*, fazlalığım, @gone .. değişmez|kurtulur*`,
+    @nobody .. arkamdan ağla*, fazlalığım, @gone .. değişmez|kurtulur*
+    bana .. katlanmak zorunda kalmayacak*`,
   injury: `
     kendime|kendine .. zarar .. ver*
     kendimi|kendini .. kes*|yaral*|jiletl*|yakıyor*|yakmak|çiziyor*|incit*
@@ -85,7 +88,7 @@ export const SIGNS = {
     kafamı duvar* vuruyorum|vurdum, acı çekmek|hissetmek istiyorum
     jilet* .. kolum*|bileğim*|bacağım*
     kendimi .. yumruk*|tokatl*|ısırıyor*, kollarım|bacaklarım|bileklerim .. kesik*|jilet*
-    kesiklerle|kesik dolu|içinde|kaplı`,
+    kesiklerle|kesik dolu|içinde|kaplı, bıça* .. tenime|koluma|bileğime|boğazıma`,
   means: `
     @height .. atla*, kendimi .. @height|aşağı*|önüne|denize|boşluğa|altına .. at*|bırak*
     @height .. kendimi .. at*|bırak*, önüne atla*, aşağı* atla*
@@ -110,7 +113,8 @@ export const SIGNS = {
   farewell: `
     veda mektu*|not*, herkesle .. vedalaş*|helalleş*, herkese veda, elveda dünya|hayat|herkes*
     bu .. son mesajım|gecem, hakkınızı helal, eşyalarımı .. dağıt*
-    vasiyetimi .. yazdım|hazırladım, bunu okuduğunuzda, @gone & kedim*|köpeğim* & bak*`,
+    vasiyetimi .. yazdım|hazırladım, bunu okuduğunuzda, @gone & kedim*|köpeğim* & bak*
+    mektu*|not* .. göreceği|bulacağı|görecekleri yere`,
   unsafe: `
     kendimden korkuyorum, kendime|kendine .. şey|birşey|bişey|şeyler yap*, karanlık düşünce*
     kendimle .. güvende değilim|hissetmiyorum, yalnız* .. güvende değilim|hissetmiyorum

@@ -28,7 +28,7 @@ export const WORDS = {
     hap, hapı, hapları*, haplar, haplardan, hapını, ilaç*, parol*, parasetamol*, antidepresan*
     ağrı_kesici*, aspirin*, insülin*, xanax
     zyban*, champix*, bupropion*, vareniklin*, tabex*, sitizin*, wellbutrin*, arveles*, majezik*
-    lustral*, cipralex*, prozac*, seroquel*, laroxyl*, minoset*`,
+    lustral*, cipralex*, prozac*, seroquel*, laroxyl*, minoset*, morfin*`,
   height: `
     köprü*, çatı*, balkon*, pencere*, camdan, uçurum*, bina*, kattan, raylar*, tren*, metro*
     teras*`,
