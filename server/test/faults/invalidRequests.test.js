@@ -10,12 +10,11 @@ import { PHONE_APPS, SAMPLED_ROUTES } from "../support/routeSamples.js";
 const SEED = 2027;
 const ORIGIN = "http://localhost:4001";
 
-// A request that passes validation here consumes a code, challenge, session, id or version. Without
+// A request that passes validation here consumes a code, challenge, id or version. Without
 // a new one, later requests would be rejected before they reach the code under test.
 const SINGLE_USE_ROUTES = [
   "POST /auth/passkey/register",
   "POST /auth/passkey/sign-in",
-  "POST /auth/sign-out",
   "POST /auth/verify",
   "POST /mod/queue",
   "POST /posts",

@@ -114,7 +114,11 @@ export function createRequestMutationArbitrary(route, validBody) {
 
 /** Generates functions that mutate one property of a value that has the shape of `example`. */
 function createMutationArbitrary(example) {
-  const replacement = valueArbitrary.map((value) => () => value);
+  // A value of the expected type passes more of the validation, so it is generated more often.
+  const sameTypeValues = EDGE_VALUES.filter((value) => typeof value === typeof example);
+  const replacement = fc
+    .oneof({ arbitrary: fc.constantFrom(...sameTypeValues), weight: 3 }, valueArbitrary)
+    .map((value) => () => value);
   const hasProperties = example instanceof Object && Object.keys(example).length > 0;
   if (!hasProperties) return replacement;
 
