@@ -5,11 +5,11 @@ import { Theme } from "../context/ThemeContext";
 import { useAppLaunch } from "../hooks/useAppLaunch";
 import { useAppLock } from "../hooks/useAppLock";
 import { useBreathing } from "../hooks/useBreathing";
+import { useDeletionSync } from "../hooks/useDeletionSync";
 import { useHelplines } from "../hooks/useHelplines";
 import { useLockScreen } from "../hooks/useLockScreen";
 import { useNotificationSync } from "../hooks/useNotificationSync";
 import { useOpenRoutes } from "../hooks/useOpenRoutes";
-import { useUnfinishedDeletion } from "../hooks/useUnfinishedDeletion";
 import { useUpkeep } from "../hooks/useUpkeep";
 
 export default function RootLayout() {
@@ -33,7 +33,7 @@ export default function RootLayout() {
 function OpenApp() {
   useUpkeep();
   useNotificationSync();
-  useUnfinishedDeletion();
+  useDeletionSync();
   const routes = useOpenRoutes();
   const { locked, obscured, unlock } = useAppLock();
   return (

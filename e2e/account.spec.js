@@ -93,6 +93,28 @@ test("a deletion whose response was lost is finished at the next launch", async 
   await expect.poll(() => listStorageKeys(page, user)).toEqual([]);
 });
 
+test("a second phone erases its data and recordings after the account is deleted", async ({
+  page,
+}) => {
+  const user = await createMemberWithRecording(page);
+  await user.call("DELETE", "/account");
+  await page.reload();
+  await expect(button(page, "Start")).toBeVisible();
+  expect(await listRecordingFiles(page)).toEqual([]);
+  await expect.poll(() => listStorageKeys(page, user)).toEqual([]);
+});
+
+test("a phone keeps its recordings when a restored database lacks the account", async ({
+  page,
+}) => {
+  const user = await createMemberWithRecording(page);
+  await query("delete from users where id = $1", [user.id]);
+  await Promise.all([page.waitForResponse(/deletion-status/), page.reload()]);
+  await page.reload();
+  await expect(page.getByRole("textbox")).toHaveValue(user.email);
+  expect(await listRecordingFiles(page)).toHaveLength(1);
+});
+
 test("an unpaid user deletes the account from the Paywall", async ({ page }) => {
   const user = await createMember();
   await expireSubscription(user);

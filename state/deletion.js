@@ -33,6 +33,20 @@ export async function settleDeletion(services) {
   return running ?? (deletion ? exclusively(() => conclude(services, deletion)) : null);
 }
 
+/**
+ * Erases the current account from the phone if the server confirms that another phone deleted it.
+ * A 401 is not confirmation: an expired session or a restored database gives one too. Resolves to
+ * an outcome of deleteAccount, or to null if there is no confirmation.
+ */
+export async function applyRemoteDeletion(services) {
+  const accountId = currentAccountId();
+  const token = await readToken(accountId);
+  if (!token) return null;
+  const { deleted } = await request("POST", "/account/deletion-status", { body: { token } });
+  if (deleted !== true) return null;
+  return running ?? exclusively(() => conclude(services, { accountId, gone: true }));
+}
+
 function exclusively(task) {
   running = task().finally(() => {
     running = null;

@@ -28,7 +28,7 @@ export const legal = {
       },
       {
         title: "How long, and your choices",
-        body: "We keep your data until you delete it. In Settings you can export all of it, clear your chat, delete your recordings or delete your account, with or without a subscription. Deleting your account removes your data from our database and this phone at once. Any backup of the database holds it until that backup is replaced.",
+        body: "We keep your data until you delete it. In Settings you can export all of it, clear your chat, delete your recordings or delete your account, with or without a subscription. Deleting your account removes your data from our database and this phone at once, and from any other phone you are signed in on when Leeward next opens there with a connection. Any backup of the database holds it until that backup is replaced.",
       },
     ],
   },

@@ -11,7 +11,7 @@ const { origin, url, visitor } = server;
 
 // Stated here apart from the routes' own table. Any route that is not named needs a subscription.
 const PUBLIC =
-  /^GET \/(health|\.well-known)|^POST \/(auth\/(email-code|verify|passkey\/sign-in)|device-tokens\/release|test-results\/chart)/;
+  /^GET \/(health|\.well-known)|^POST \/(account\/deletion-status|auth\/(email-code|verify|passkey\/sign-in)|device-tokens\/release|test-results\/chart)/;
 const STAFF = /^\w+ \/mod\//;
 const OWN_DATA =
   /^DELETE |^\w+ \/(account|attempts|auth|blocks|crisis-sessions|device-tokens|entitlement|plan|profile|rituals|slips|sync|test-results)/;

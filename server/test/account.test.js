@@ -21,8 +21,8 @@ import { startTestServer } from "./support/testServer.js";
 const server = await startTestServer();
 const { query, url } = server;
 
-// These hold keyed hashes that expire within the hour, and nothing that names a user.
-const UNOWNED_TABLES = ["rate_limits", "sign_in_codes"];
+// These hold only hashes, and nothing that names a user.
+const UNOWNED_TABLES = ["rate_limits", "session_tombstones", "sign_in_codes"];
 
 /** A member and moderator with a row in every table, and `mark` in all that they wrote. */
 async function liveFullLife() {
@@ -79,6 +79,25 @@ test("deleting an account leaves no trace of it in any table", async () => {
     await server.visitor.outcome("POST", "/auth/verify", { code, email: member.email }),
     "400 code_not_accepted",
   );
+});
+
+function getDeletionStatus({ token }) {
+  return server.visitor.post("/account/deletion-status", { token });
+}
+
+test("another session of a deleted account is told of the deletion", async () => {
+  const firstSession = await signIn(url);
+  const secondSession = await signIn(url, firstSession.email);
+  await firstSession.delete("/account");
+
+  assert.deepEqual(await getDeletionStatus(secondSession), { deleted: true });
+});
+
+test("an account that is missing from a restored database is not reported as deleted", async () => {
+  const member = await signIn(url);
+  await query("delete from users where id = $1", member.id);
+
+  assert.deepEqual(await getDeletionStatus(member), { deleted: false });
 });
 
 test("a reply to a deleted account's post stays in its author's list and reaches nobody else", async () => {

@@ -16,6 +16,11 @@ export const sessions = pgTable(
   ],
 );
 
+// The sessions of deleted accounts. With no user id and no timestamp, a row identifies nobody.
+export const sessionTombstones = pgTable("session_tombstones", {
+  tokenHash: text().primaryKey(),
+});
+
 export const signInCodes = pgTable("sign_in_codes", {
   addressHash: text().primaryKey(),
   codeHash: text().notNull(),

@@ -45,6 +45,12 @@ const SAMPLES = {
     await othersPost(scene, { parentId: parent.id });
     return { params: parent };
   },
+  "GET /posts/:id/unpublished-replies": async (scene) => {
+    const parent = await othersPost(scene);
+    await scene.member.post("/posts", aPost({ parentId: parent.id }));
+    return { params: parent };
+  },
+  "POST /account/deletion-status": ({ member }) => ({ body: { token: member.token } }),
   "POST /attempts": () => ({ body: anAttempt() }),
   "POST /auth/email-code": ({ member }) => ({ body: { email: member.email } }),
   "POST /auth/passkey/register": async ({ member, origin }) => {

@@ -1,0 +1,3 @@
+CREATE TABLE "session_tombstones" (
+	"token_hash" text PRIMARY KEY NOT NULL
+);
