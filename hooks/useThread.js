@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useNavigation } from "expo-router";
-import { FEED_PATH, getPostPath, OWN_POSTS_PATH } from "../state/community";
+import { FEED_PATH, getPostPath } from "../state/community";
 import { findListItem } from "../state/queries";
 import { goBack } from "../utils/navigation";
 import { useCurrentMinute } from "./useCurrentMinute";
@@ -17,15 +17,13 @@ export function useThread() {
   const { data: post, error: postError } = useServerResource(postPath, {
     placeholderData: () => findListItem(FEED_PATH, postId),
   });
-  const replies = usePagedList(`${postPath}/replies`, [postPath, OWN_POSTS_PATH]);
-  const ownPosts = usePagedList(OWN_POSTS_PATH).items ?? [];
+  const replies = usePagedList(`${postPath}/replies`, [postPath]);
+  const ownReplies = usePagedList(`${postPath}/unpublished-replies`).items ?? [];
   const error = postError ?? replies.error;
 
+  // A reply approved between the two responses is in both lists.
   const publishedIds = new Set(replies.items?.map((reply) => reply.id));
-  const unpublishedReplies = ownPosts
-    .filter(({ parentId, status }) => parentId === postId && status !== "approved")
-    .filter(({ id }) => !publishedIds.has(id))
-    .reverse();
+  const unpublishedReplies = ownReplies.filter(({ id }) => !publishedIds.has(id));
 
   const menu = usePostMenu((removedPost) => {
     if (removedPost.id === postId && navigation.isFocused()) goBack();

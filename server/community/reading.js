@@ -56,6 +56,14 @@ const selectOwnPosts = prepared("select_my_posts", (db) =>
     .limit(PAGE_SIZE + 1),
 );
 
+const selectUnpublishedReplies = prepared("select_unpublished_replies", (db) =>
+  db
+    .select({ ...postFields(db), isReply: posts.isReply, rejectReason: posts.rejectReason })
+    .from(posts)
+    .where(and(isMine, eq(posts.parentId, given("parentId")), not(hasStatus(posts, "approved"))))
+    .orderBy(asc(posts.createdAt), asc(posts.id)),
+);
+
 /** The post if this member may read it: their own, or one that is shown in a published thread. */
 export const selectReadablePost = prepared("select_readable_post", (db) => {
   const publishedParent = db
@@ -89,6 +97,13 @@ export const readingRoutes = [
     query: oldestFirst,
     handle: listReplies,
   },
+  {
+    method: "get",
+    path: "/posts/:id/unpublished-replies",
+    access: "subscriber",
+    params: byId,
+    handle: listUnpublishedReplies,
+  },
 ];
 
 export async function readPost(db, id, userId) {
@@ -114,6 +129,11 @@ async function listReplies({ caller: { userId }, params, query }, { db }) {
   const parent = await readPost(db, params.id, userId);
   const rows = await selectReplies(db, { ...query.cursor, parentId: parent.id, userId });
   return pageOf(rows, PAGE_SIZE, publicationKeyOf);
+}
+
+// Not paged, because it holds only one member's replies to one post.
+async function listUnpublishedReplies({ caller: { userId }, params }, { db }) {
+  return { items: await selectUnpublishedReplies(db, { parentId: params.id, userId }), next: null };
 }
 
 function publicationKeyOf(post) {

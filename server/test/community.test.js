@@ -40,6 +40,39 @@ test("a post is pending and its author's alone until a moderator approves it", a
   assert.deepEqual([shown.text, shown.mine], ["<b>Day 3</b>", false]);
 });
 
+test("a thread lists the caller's unpublished replies, oldest first", async () => {
+  const [author] = await newMembers(1);
+  const { id: parentId } = await publish(author, moderator);
+  const rejectedReply = await author.post("/posts", aPost({ parentId }));
+  const decision = {
+    decision: "reject",
+    postId: rejectedReply.id,
+    reason: "Off topic.",
+    version: 1,
+  };
+  await moderator.post("/mod/queue", decision);
+  const pendingReply = await author.post("/posts", aPost({ parentId }));
+  await publish(author, moderator, { parentId });
+  await author.post("/posts", aPost());
+
+  const { items } = await author.get(`/posts/${parentId}/unpublished-replies`);
+  assert.deepEqual(
+    items.map(({ id, rejectReason }) => [id, rejectReason]),
+    [
+      [rejectedReply.id, "Off topic."],
+      [pendingReply.id, null],
+    ],
+  );
+});
+
+test("a thread does not list another member's unpublished replies", async () => {
+  const [author, replier] = await newMembers(2);
+  const { id: parentId } = await publish(author, moderator);
+  await replier.post("/posts", aPost({ parentId }));
+
+  assert.deepEqual((await author.get(`/posts/${parentId}/unpublished-replies`)).items, []);
+});
+
 test("the name shown is Anonymous, Member, or the display name as it was when moderated", async () => {
   const [author, reader] = await newMembers(2);
   await publish(author, moderator, { anonymous: false });
