@@ -7,6 +7,7 @@ const BUILD_SETTINGS = {
     pattern: /^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/i,
   },
   BUILD_NUMBER: { defaultValue: "1", example: "12", pattern: /^[1-9]\d{0,8}$/ },
+  CONTACT_EMAIL: { example: "help@example.com", pattern: /^[^\s@]+@[^\s@]+\.[^\s@]+$/ },
   PASSKEY_DOMAIN: { example: "api.example.com", pattern: /^[a-z\d-]+(\.[a-z\d-]+)+$/ },
   SERVER_URL: {
     example: "https://api.example.com",
@@ -59,7 +60,7 @@ module.exports = function createAppConfig(_, env = process.env) {
       package: settings.APP_ID,
       versionCode: Number(settings.BUILD_NUMBER),
     },
-    extra: { serverUrl: settings.SERVER_URL },
+    extra: { contactEmail: settings.CONTACT_EMAIL, serverUrl: settings.SERVER_URL },
     icon: "./assets/images/icon-dark.png",
     ios: {
       associatedDomains: [`webcredentials:${settings.PASSKEY_DOMAIN}`],

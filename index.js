@@ -9,6 +9,7 @@ import { defineServices } from "./services";
 const services = defineServices({
   ...deviceServices,
   billing: null,
+  contactEmail: Constants.expoConfig.extra.contactEmail,
   passkeys,
   push: scheduler,
   serverUrl: Constants.expoConfig.extra.serverUrl,

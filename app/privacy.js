@@ -1,5 +1,11 @@
-import { LegalPage } from "../components/legal";
+import { ContactSection, LegalPage } from "../components/legal";
+import { useServices } from "../context/ServicesContext";
 
 export default function PrivacyScreen() {
-  return <LegalPage page="privacy" />;
+  const { contactEmail } = useServices();
+  return (
+    <LegalPage page="privacy">
+      <ContactSection email={contactEmail} />
+    </LegalPage>
+  );
 }

@@ -1,5 +1,11 @@
-import { LegalPage } from "../components/legal";
+import { ContactSection, LegalPage } from "../components/legal";
+import { useServices } from "../context/ServicesContext";
 
 export default function TermsScreen() {
-  return <LegalPage page="terms" />;
+  const { contactEmail } = useServices();
+  return (
+    <LegalPage page="terms">
+      <ContactSection email={contactEmail} />
+    </LegalPage>
+  );
 }

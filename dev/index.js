@@ -18,7 +18,12 @@ const FONT_FILES = {
 
 // The app is always served one port above its dev server.
 const serverUrl = `http://${appHost.replace(/\d+$/, (port) => port - 1)}`;
-const services = defineServices({ ...servicesOfHost(), billing: sampleBilling, serverUrl });
+const services = defineServices({
+  ...servicesOfHost(),
+  billing: sampleBilling,
+  contactEmail: "support@leeward.test",
+  serverUrl,
+});
 
 function DevApp() {
   const [fontsLoaded] = useFonts(FONT_FILES);

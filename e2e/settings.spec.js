@@ -185,3 +185,11 @@ test("accessibility of the legal pages, which open signed out", async ({ page })
     await auditScreen(page, route);
   }
 });
+
+for (const route of ["/privacy", "/terms"]) {
+  test(`${route} gives the contact address signed out and offline`, async ({ page }) => {
+    await cutServer(page);
+    await page.goto(route);
+    await expect(page.getByText("support@leeward.test")).toBeVisible();
+  });
+}

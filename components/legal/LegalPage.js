@@ -1,8 +1,8 @@
 import { t } from "../../locales";
 import { Block, Card, PageHeader, Screen, Text } from "../ui";
 
-/** `page` is a key of locales/en/legal.js. */
-export function LegalPage({ footer, page }) {
+/** `page` is a key of locales/en/legal.js. `children` follow its sections. */
+export function LegalPage({ children, footer, page }) {
   const { sections, summary, title } = t(`legal.${page}`);
   return (
     <Screen footer={footer}>
@@ -15,6 +15,7 @@ export function LegalPage({ footer, page }) {
           <Text tone="secondary">{section.body}</Text>
         </Block>
       ))}
+      {children}
     </Screen>
   );
 }

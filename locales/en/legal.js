@@ -1,6 +1,10 @@
 import { quit } from "./quit";
 
 export const legal = {
+  contact: {
+    title: "Contact us",
+    body: "For a question, a complaint or a request about your data, write to:",
+  },
   privacy: {
     title: "Privacy",
     summary:

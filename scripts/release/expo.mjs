@@ -5,6 +5,7 @@ import path from "node:path";
 export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, "../..");
 
 export const BUILD_ENV = {
+  CONTACT_EMAIL: "help@example.com",
   PASSKEY_DOMAIN: "api.example.com",
   SERVER_URL: "https://api.example.com",
 };
