@@ -104,6 +104,7 @@ module.exports = function createAppConfig(_, env = process.env) {
       ],
       "./plugins/withNotificationHooks",
       "./plugins/withPrivateRecordings",
+      "./plugins/withStorageSize",
       "./plugins/withoutRecentsScreenshot",
     ],
     scheme: "leeward",

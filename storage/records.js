@@ -1,4 +1,4 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
+import { eraseEntries, readEntries, writeEntry } from "./entries";
 
 const FORMAT_VERSION = 1;
 
@@ -7,17 +7,18 @@ export class StorageError extends Error {
 }
 
 /**
- * All that is stored for one owner. A record that does not parse or fails `isSound` is copied
- * aside and named in `damaged`. A failed read, or a newer release's format, throws.
+ * Every record of `owner`. One that does not parse or fails `isValid` is backed up and listed in
+ * `damaged`. Throws if the read fails or a record's version is above FORMAT_VERSION.
  */
-export async function readRecords(owner, isSound) {
+export async function readRecords(owner, isValid) {
   const records = {};
   const damaged = [];
-  for (const [key, text] of await AsyncStorage.multiGet(await keysOf(owner))) {
-    const name = key.slice(prefixOf(owner).length);
+  for (const [name, text] of await readEntries(getKeyPrefix(owner))) {
     const { value, version } = unwrap(text);
-    if (version > FORMAT_VERSION) throw new StorageError(`${name} has a newer format`);
-    if (version === FORMAT_VERSION && (value === null || isSound(name, value))) {
+    if (version > FORMAT_VERSION) {
+      throw new StorageError(`Record "${name}" has version ${version}, expected ${FORMAT_VERSION}`);
+    }
+    if (version === FORMAT_VERSION && (value === null || isValid(name, value))) {
       records[name] = value;
     } else {
       await writeRecords(owner, { [`damaged.${name}.${Date.now()}`]: text });
@@ -27,28 +28,23 @@ export async function readRecords(owner, isSound) {
   return { damaged, records };
 }
 
-/** Writes in the order given, so a caller can put last the record that vouches for the others. */
+/** Writes in the order given, so a caller can put last a record that depends on the others. */
 export async function writeRecords(owner, records) {
   try {
     for (const [name, value] of Object.entries(records)) {
       const text = JSON.stringify({ value, version: FORMAT_VERSION });
-      await AsyncStorage.setItem(prefixOf(owner) + name, text);
+      await writeEntry(getKeyPrefix(owner), name, text);
     }
   } catch (cause) {
-    throw new StorageError("A record could not be written", { cause });
+    throw new StorageError(`Failed to write records [${Object.keys(records)}]`, { cause });
   }
 }
 
-export async function eraseRecords(owner) {
-  await AsyncStorage.multiRemove(await keysOf(owner));
+export function eraseRecords(owner) {
+  return eraseEntries(getKeyPrefix(owner));
 }
 
-async function keysOf(owner) {
-  const keys = await AsyncStorage.getAllKeys();
-  return keys.filter((key) => key.startsWith(prefixOf(owner)));
-}
-
-function prefixOf(owner) {
+function getKeyPrefix(owner) {
   return `leeward:${owner}:`;
 }
 

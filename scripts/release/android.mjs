@@ -1,6 +1,6 @@
 import configPlugins from "expo/config-plugins.js";
 import assert from "node:assert/strict";
-import { existsSync, readdirSync } from "node:fs";
+import { existsSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { listAndroidLibraryDirectories } from "./expo.mjs";
 import { checkEmbeddedFonts } from "./fonts.mjs";
@@ -32,6 +32,12 @@ export async function checkAndroidProject(projectDirectory) {
   await checkBackupRules(manifests[0].application[0].$, moduleDirectories);
   checkEmbeddedFonts(readdirSync(path.join(appDirectory, "src/main/assets/fonts")));
   await checkMainActivity(projectDirectory);
+  checkStorageSize(projectDirectory);
+}
+
+function checkStorageSize(projectDirectory) {
+  const properties = readFileSync(path.join(projectDirectory, "android/gradle.properties"), "utf8");
+  assert.match(properties, /^AsyncStorage_db_size_in_MB=\d+$/m);
 }
 
 async function checkMainActivity(projectDirectory) {
