@@ -130,6 +130,18 @@ test("a failed read opens nothing and writes nothing", async () => {
   expect(phone.disk).toEqual(before);
 });
 
+test("sign-out succeeds when the session token cannot be read", async () => {
+  const diskErrors = [];
+  const phone = simulatePhone({ nextDiskFault: () => diskErrors.shift() });
+  await signedInApp(phone);
+  const app = phone.restart();
+  await app.launch();
+  diskErrors.push(true);
+  await app.signOut();
+
+  expect(app.signedInAs()).toBeNull();
+});
+
 test("damaged history is kept aside and fetched again", async () => {
   const phone = simulatePhone();
   let app = await signedInApp(phone);

@@ -30,7 +30,8 @@ export async function beginSession({ account, token }) {
 
 /** Works offline. The account's data stays on the phone, unseen, for its owner's return. */
 export async function signOut() {
-  const token = await readToken(currentAccountId());
+  // Android's Keystore can fail to decrypt `token` permanently, and only a new sign-in replaces it.
+  const token = await readToken(currentAccountId()).catch(() => null);
   await endSession();
   // If the server cannot be told, the token is gone from the phone and expires by itself.
   request("POST", "/auth/sign-out", { token }).catch(() => {});
