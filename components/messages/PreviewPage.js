@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { t } from "../../locales";
 import { Button, Confirm, ErrorText, Field, Notice, PageHeader, Screen, Sheet } from "../ui";
@@ -14,15 +14,6 @@ export function PreviewPage({
   titleFieldProps,
 }) {
   const [hasPlaybackError, setHasPlaybackError] = useState(false);
-  const scrollRef = useRef(null);
-
-  // The title field is the last element, so the keyboard would cover it.
-  useEffect(() => {
-    const subscription = Keyboard.addListener("keyboardDidShow", () =>
-      scrollRef.current.scrollToEnd(),
-    );
-    return () => subscription.remove();
-  }, []);
 
   return (
     <Screen
@@ -38,7 +29,6 @@ export function PreviewPage({
           <Button label={t("messages.preview.retry")} onPress={onRetry} variant="quiet" />
         </>
       }
-      scrollRef={scrollRef}
     >
       <PageHeader back onBack={onBack} title={t("messages.preview.title")} />
       {recording.interrupted && !hasPlaybackError ? (

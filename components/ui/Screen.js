@@ -1,8 +1,9 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColors, useStyles } from "../../context/ThemeContext";
 import { column, space } from "../../src/design";
+import { KeyboardScrollView } from "./KeyboardScrollView";
 
 /**
  * A page. `top` and `footer` stay put while the children scroll, and the footer rides above the
@@ -26,14 +27,13 @@ export function Screen({ children, footer, scroll = true, scrollRef, tabbed, top
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {top ? <View style={styles.top}>{top}</View> : null}
         {scroll ? (
-          <ScrollView
+          <KeyboardScrollView
             contentContainerStyle={[styles.content, styles.scrolling]}
-            keyboardShouldPersistTaps="handled"
             ref={scrollRef}
             tabIndex={0}
           >
             {children}
-          </ScrollView>
+          </KeyboardScrollView>
         ) : (
           <View style={[styles.content, styles.fill]}>{children}</View>
         )}

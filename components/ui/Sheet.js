@@ -1,6 +1,6 @@
 import X from "lucide-react-native/icons/x";
 import { use } from "react";
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CoveredContext } from "../../context/CoveredContext";
 import { ObscuredContext } from "../../context/ObscuredContext";
@@ -8,7 +8,11 @@ import { useStyles } from "../../context/ThemeContext";
 import { t } from "../../locales";
 import { column, radius, space } from "../../src/design";
 import { IconButton } from "./IconButton";
+import { KeyboardScrollView } from "./KeyboardScrollView";
 import { Text } from "./Text";
+
+// By default an iPhone rotates to portrait to present a Modal.
+const ORIENTATIONS = ["landscape", "portrait", "portrait-upside-down"];
 
 /**
  * A dialog at the foot of the screen, open for as long as it is rendered. iOS presents one modal
@@ -25,6 +29,7 @@ export function Sheet({ children, onClose, title }) {
       navigationBarTranslucent
       onRequestClose={() => onClose()}
       statusBarTranslucent
+      supportedOrientations={ORIENTATIONS}
       transparent
       visible={!covered}
     >
@@ -35,7 +40,7 @@ export function Sheet({ children, onClose, title }) {
           style={styles.outside}
         />
         <View style={[styles.sheet, obscured && styles.obscured, { paddingBottom: insets.bottom }]}>
-          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          <KeyboardScrollView contentContainerStyle={styles.content}>
             <View style={styles.heading}>
               <Text heading={2} style={styles.title} variant="figure">
                 {title}
@@ -43,7 +48,7 @@ export function Sheet({ children, onClose, title }) {
               <IconButton icon={X} label={t("common.close")} onPress={onClose} />
             </View>
             {children}
-          </ScrollView>
+          </KeyboardScrollView>
         </View>
       </KeyboardAvoidingView>
     </Modal>
