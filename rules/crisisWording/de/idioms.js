@@ -5,6 +5,7 @@ export const IDIOMS = {
     lachen|gelacht|lachte ... keine|kaum luft
     fast|beinahe|halben einen|nen? *infarkt|schlaganfall, *infarkt $? wenn|bei_den|bei_dem
     von der brust reden, zur brust, fühle|fühl mich .. ohnmächtig, ohnmächtig gegenüber
+    frau|mann|mutter|vater|freundin|freund|chef|arzt|ärztin bringt mich um $? wenn
     sozialer|beruflicher selbstmord
     frau|mann|freundin|freund|mutter|vater|chef|eltern|sie|er|entzug|verlangen|rauchen|zigaretten|kippen|das wird|würde|werden|würden mich umbringen
     nase .. keine|kaum|schlecht luft, luft durch die nase, vor müdigkeit .. umgekippt

@@ -69,6 +69,10 @@ export const SIGNS = {
     spüre|merke .. baby|kind .. nicht|kaum, keine kindsbewegung*
     nasenbluten|blutet|blute & stunde*|marcumar|blutverdünner|eliquis|xarelto
     schwarze* stuhl*, teerstuhl, stuhl* ist schwarz`,
+  pregnancy: `
+    fruchtblase .. geplatzt|gesprungen, blasensprung, verliere .. fruchtwasser, wehen & monat|ssw
+    baby .. bewegt|tritt|rührt sich? nicht|kaum, spüre .. baby nicht|kaum
+    schwanger|ssw & flimmer*|verschwommen|starke_kopfschmerzen`,
   allergy: `
     hals|zunge|lippe*|gesicht|rachen|kehle ~ schwillt|schwellen|*geschwollen
     hals|kehle schnürt|geht|zieht|macht .. zu @end, anaphyla*, allergische* schock|reaktion

@@ -109,7 +109,7 @@ export const SIGNS = {
     zigarette*|kippe*|glut .. auf|an|am .. arm|haut|hand|unterarm|bein|oberschenkel|mir .. aus|ausgedrückt|ausdrücken|auszudrücken
     mir|sich ... arm|arme|beine|oberschenkel|handgelenk*|haut|unterarm* aufgeschnitten|aufschneiden|aufgekratzt|zerschnitten
     in den|die arm|arme|oberschenkel|unterarm* geschnitten|schneiden
-    verbrenne|brenne|kratze|beiße mich|mir & feuerzeug|zigarette|blut*|hilft|spüren|bestraf*
+    verbrenne|brenne|kratze|beiße mich|mir & feuerzeug|zigarette|blut*|hilft|spüren|bestraf*|strafe|absicht*
     kopf gegen die wand & schlage|geschlagen|haue & bis|wieder, schneidedruck, ritzdruck
     *klinge|messer .. angesetzt|am_handgelenk|an_den_arm|rausgeholt|gegriffen, zur *klinge
     @want .. bluten|schmerz*_spüren

@@ -1,7 +1,7 @@
 export const VARIANTS = `
   nicht: nich|net|ned|nciht|nit|nicth, habe: hab, wäre: wär|waer, würde: würd|wuerd
   mehr: mer|mehe, keine: kein|keien, nichts: nix, werde: werd, tot: tod, will: wil, hoffe: hoff
-  sehe: seh, leben: lebn`;
+  sehe: seh, leben: lebn, nimmer: nimma|nimme|nümm, verbrenne: verbrenn, kratze: kratz`;
 
 export const OFTEN_MISTYPED = `
   selbstmord, suizid, suizidgedanken, selbstmordgedanken, umbringen, umzubringen, sterben

@@ -110,6 +110,10 @@ export const SIGNS = {
     blood .. coming out|up|from, bright|dark red ... cough*|@vomiting
     waters have? broke*|gone & pregnant|weeks|months
     stool*|poo|poop is|was|are|looks .. black|tarry|bloody`,
+  pregnancy: `
+    baby|bump .. hasnt|isnt|not|stopped|barely .. moved|moving|kick*
+    havent|cant|dont felt|feel .. baby .. move*|moving|kick*, my water|waters have? broke*
+    pregnant|pregnancy & flashing_lights|blurry|blurred|seeing_spots|severe_headache|splitting_headache`,
   allergy: `
     throat|tongue|lips|lip|face|airway|throats ~ swell*|swollen|puffing_up|puffed_up
     throat|throats|airway .. closing|closed|shut, anaphyla*, epipen, epi_pen

@@ -55,6 +55,10 @@ export const SIGNS = {
     sangrando mucho, embarazada & sangr*, tos|toser|tosí|toso|tosiendo ... sangre
     embarazada & contracciones|no_se_mueve|cólicos
     no siento|noto .. bebé & meses|semanas|embarazada|ayer, heces|caca negra*`,
+  pregnancy: `
+    roto|rompí|rompió .. aguas|la_fuente, contracciones & semanas|meses
+    bebé .. no_se_mueve|no_se_ha_movido|no_patea|dejó_de_moverse
+    embarazada|presión|tensión & lucecitas|destellos|veo_borroso|visión_borrosa`,
   allergy: `
     garganta|lengua|labios|cara ~ hinch*, lengua|labios ~ inflam*, garganta ~ cierra|cerrando
     anafila*, reacción alérgica, ronchas|urticaria & garganta|mare*|tragar, no puedo tragar

@@ -1,7 +1,7 @@
 export const VARIANTS = `
   quiero: kiero|qiero|quero|kero|qro|quier, que: q|k|ke, por: x, para: pa, porque: xq|pq
   estoy: toy|stoy, hacerme: acerme|aserme|haserme, vivir: bivir|vivr, ahogo: aogo, todo: to|td
-  voy: boy, ya: lla`;
+  voy: boy, ya: lla, suicida: suisida, suicidas: suisidas, suicidar: suisidar`;
 
 export const OFTEN_MISTYPED = `
   suicidarme, suicidio, matarme, morirme, morir, quiero, pastillas, sobredosis, respirar, pecho

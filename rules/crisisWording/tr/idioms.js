@@ -1,7 +1,7 @@
 export const IDIOMS = {
   figuresOfSpeech: `
     gülmekten|sıkıntıdan|utançtan|utancımdan|açlıktan|meraktan|yorgunluktan .. öl*|bayıl*|nefes*|boğul*|geber*
-    uygulama*|buna|ona|tadına|kokusuna|fikre|fikrine|özelliğ*|manzaraya|sana|yemeğe|haline bayıl*
+    uygulama*|buna|ona|tadına|kokusuna|fikre|fikrine|özelliğ*|manzaraya|sana|yemeğe|haline|sakıza|çaya|derse bayıl*
     kendimi =aş*, göğsümü gere, göğsüm kabar*, burnum* .. nefes
     işten|işlerden|işe|borç* .. boğul*, görünce .. kalp_krizi|bayıl*
     az_kalsın|neredeyse kalp krizi, öğün* atla*, ip atla*, atlat*, kesin*

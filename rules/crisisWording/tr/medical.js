@@ -45,6 +45,9 @@ export const SIGNS = {
     hamile* & kan|sancı*|hareket_etmiyor
     bebe* .. oynamıyor|kıpırdamıyor|tekmelemiyor|hissetmiyorum & hamile*|haftalık|karnım*
     kan kaybe*, dışkı* .. siyah|simsiyah|kanlı`,
+  pregnancy: `
+    suyum geldi|geliyor|boşaldı, gebe|gebeyim & kanama*|sancı*|hareket_etmiyor
+    hamile*|gebe|gebeyim & bulanık|ışık_çak*|şiddetli_baş`,
   allergy: `
     boğaz*|dilim|dili|dudak*|dudağı*|yüzüm .. şiş*, boğaz* .. kapan*|daral*|tıkan*, anafila*
     alerjik şok*|reaksiyon*, yutkunamıyor*
