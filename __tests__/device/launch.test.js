@@ -2,7 +2,6 @@
 import { launchAsGuest, launchAsMember } from "../../test/launchApp";
 import { reloadAppAsync } from "expo";
 import { getCalendars } from "expo-localization";
-import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { AppState } from "react-native";
 
