@@ -40,10 +40,6 @@ jest.mock("../notifications/scheduler", () => ({
   scheduler: require("../dev/localPush").localPush,
 }));
 
-// React Native defines these globals, and its Jest preset does not.
-global.requestIdleCallback = (callback) => setTimeout(callback);
-global.cancelIdleCallback = (timeoutId) => clearTimeout(timeoutId);
-
 // With a cold cache, the first launch transforms every module of the app.
 jest.setTimeout(120_000);
 

@@ -1,3 +1,7 @@
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
+
+// React Native defines these globals, and its Jest preset does not.
+global.requestIdleCallback = (callback) => setTimeout(callback);
+global.cancelIdleCallback = (timeoutId) => clearTimeout(timeoutId);
