@@ -5,7 +5,7 @@ import { signInAgain } from "./support/firstRun.js";
 import { listRecordingFiles, recordMessage } from "./support/messages.js";
 import { openSettings, saveField, signOut } from "./support/settings.js";
 import { button, cutServer, expect, tab, test } from "./support/test.js";
-import { createMember, expireSubscription, openAs, query } from "./support/users.js";
+import { createMember, expireSubscription, openAppAsUser, query } from "./support/users.js";
 
 async function existsOnServer(user) {
   return (await query("select 1 from users where id = $1", [user.id])).length > 0;
@@ -21,7 +21,7 @@ function listStorageKeys(page, user) {
 
 async function createMemberWithRecording(page) {
   const user = await createMember();
-  await openAs(page, user, "/messages");
+  await openAppAsUser(page, user, "/messages");
   await recordMessage(page, "audio", { seconds: 1 });
   expect(await listRecordingFiles(page)).toHaveLength(1);
   return user;
@@ -36,7 +36,7 @@ async function renameOffline(page, displayName) {
 
 async function openDataScreenUnpaid(page, user) {
   await expireSubscription(user);
-  await openAs(page, user);
+  await openAppAsUser(page, user);
   await button(page, "Settings").click();
   await button(page, "Privacy and your data").click();
 }
@@ -118,7 +118,7 @@ test("a phone keeps its recordings when a restored database lacks the account", 
 test("an unpaid user deletes the account from the Paywall", async ({ page }) => {
   const user = await createMember();
   await expireSubscription(user);
-  await openAs(page, user);
+  await openAppAsUser(page, user);
   await button(page, "Settings").click();
   await deleteAccount(page);
   await expect(button(page, "Start")).toBeVisible();

@@ -18,7 +18,7 @@ import {
   startCrisis,
 } from "./support/crisis.js";
 import { button, cutServer, expect, shown, tab, test } from "./support/test.js";
-import { createMember, expireSubscription, openAs } from "./support/users.js";
+import { createMember, expireSubscription, openAppAsUser } from "./support/users.js";
 
 const SMALL_VIEWPORT = { height: 568, width: 320 };
 const URGE_ENDING = /Where do you feel it most\?$/;
@@ -39,7 +39,7 @@ test("acceptance 9", async ({ page }) => {
   const user = await createMember();
   // A sync would report the expiry before the Coach tab is opened.
   await page.route(`${SERVER_URL}/sync*`, (route) => route.abort());
-  await openAs(page, user);
+  await openAppAsUser(page, user);
   await expireSubscription(user);
 
   await tab(page, "Coach").click();
@@ -54,7 +54,7 @@ test("acceptance 9", async ({ page }) => {
 
 test("accessibility of a first chat, which is answered, kept and cleared", async ({ page }) => {
   const user = await createMember();
-  await openAs(page, user, "/coach");
+  await openAppAsUser(page, user, "/coach");
   await expect(shown(page, "No person watches this chat")).toBeVisible();
   await auditScreen(page, "coach-empty");
 
@@ -87,7 +87,7 @@ test("accessibility of a first chat, which is answered, kept and cleared", async
 test("accessibility over the cap, where the helpline card still shows", async ({ page }) => {
   const user = await createMember();
   await spendAllowance(user, 49);
-  await openAs(page, user, "/coach");
+  await openAppAsUser(page, user, "/coach");
   await expect(shown(page, "1 message left today")).toBeVisible();
 
   await send(page, "Hello");
@@ -109,7 +109,7 @@ test("accessibility over the cap, where the helpline card still shows", async ({
 test("accessibility offline, where the card shows and a message waits", async ({ page }) => {
   const user = await createMember();
   const socket = await tapSocket(page);
-  await openAs(page, user);
+  await openAppAsUser(page, user);
   await tab(page, "Coach").waitFor();
   socket.unreachable = true;
   const restore = await cutServer(page);
@@ -135,7 +135,7 @@ test("accessibility offline, where the card shows and a message waits", async ({
 
 test("with the model down, a message is kept and the card still shows", async ({ page }) => {
   const { model, stop } = await startServerWithModelDown(page);
-  await openAs(page, await createMember(), "/coach");
+  await openAppAsUser(page, await createMember(), "/coach");
 
   await send(page, "I have a craving");
   await expect(shown(page, "Your coach couldn't answer just now")).toBeVisible();
@@ -153,7 +153,7 @@ test("with the model down, a message is kept and the card still shows", async ({
 test("a dropped reply is kept as interrupted, and asking again counts once", async ({ page }) => {
   const user = await createMember();
   const socket = await tapSocket(page);
-  await openAs(page, user, "/coach");
+  await openAppAsUser(page, user, "/coach");
 
   socket.dropAfter = " out.";
   await send(page, "I have a craving");
@@ -168,7 +168,7 @@ test("a dropped reply is kept as interrupted, and asking again counts once", asy
 });
 
 test("the model can raise the helpline card", async ({ page }) => {
-  await openAs(page, await createMember(), "/coach");
+  await openAppAsUser(page, await createMember(), "/coach");
 
   await send(page, "Something about tonight scares me");
 
@@ -180,7 +180,7 @@ test("the crisis line is in view over the cap on a small phone", async ({ page }
   const user = await createMember();
   await spendAllowance(user, 50);
   await page.setViewportSize(SMALL_VIEWPORT);
-  await openAs(page, user, "/coach");
+  await openAppAsUser(page, user, "/coach");
 
   await send(page, "I want to kill myself");
   await coachSaid(page, /crisis line/).waitFor();
@@ -192,7 +192,7 @@ test("the crisis line is in view over the cap on a small phone", async ({ page }
 
 test("the helpline card stays in view when the viewport grows", async ({ page }) => {
   await page.setViewportSize(SMALL_VIEWPORT);
-  await openAs(page, await createMember(), "/coach");
+  await openAppAsUser(page, await createMember(), "/coach");
   await send(page, "I want to kill myself");
   await coachSaid(page, /crisis line/).waitFor();
   await expect(firstLineOnCard(page)).toBeInViewport();
@@ -206,7 +206,7 @@ test("the helpline card stays in view when the viewport grows", async ({ page })
 test("a long chat opens at its end and pages back to its first message", async ({ page }) => {
   const user = await createMember();
   await seedChat(user, 70);
-  await openAs(page, user, "/coach");
+  await openAppAsUser(page, user, "/coach");
   await expect(coachSaid(page, /Answer 70$/)).toBeInViewport();
 
   await scrollUpUntilVisible(page, youSaid(page, /Question 1$/));
@@ -223,7 +223,7 @@ test("a chat of 1,000 messages mounts only the rows near the viewport", async ({
   await page.route(`${SERVER_URL}/coach/messages`, (route) =>
     route.fulfill({ json: { items, next: null, remaining: 50 } }),
   );
-  await openAs(page, await createMember(), "/coach");
+  await openAppAsUser(page, await createMember(), "/coach");
 
   await expect(coachSaid(page, /Message 1000$/)).toBeInViewport();
   expect(await page.getByRole("article").count()).toBeLessThan(60);
@@ -234,7 +234,7 @@ test("a chat of 1,000 messages mounts only the rows near the viewport", async ({
 test("sending a message returns a scrolled chat to its end", async ({ page }) => {
   const user = await createMember();
   await seedChat(user, 20);
-  await openAs(page, user, "/coach");
+  await openAppAsUser(page, user, "/coach");
   await scrollUpUntilVisible(page, youSaid(page, /Question 1$/));
 
   await send(page, "I have a craving");
@@ -244,7 +244,7 @@ test("sending a message returns a scrolled chat to its end", async ({ page }) =>
 
 test("crisis step 4 leads to the coach and back to the same crisis", async ({ page }) => {
   const user = await createMember();
-  await openAs(page, user);
+  await openAppAsUser(page, user);
   await startCrisis(page);
   await advanceThroughSteps(page, [3, 4]);
 
@@ -261,14 +261,14 @@ test("crisis step 4 leads to the coach and back to the same crisis", async ({ pa
 });
 
 test("accessibility of the coach inside a crisis", async ({ page }) => {
-  await openAs(page, await createMember(), "/crisis-coach");
+  await openAppAsUser(page, await createMember(), "/crisis-coach");
   await expect(button(page, "I'm tempted to have just one")).toBeVisible();
   await auditScreen(page, "coach-crisis");
 });
 
 test("an expired subscription in the crisis chat does not end the crisis", async ({ page }) => {
   const user = await createMember();
-  await openAs(page, user);
+  await openAppAsUser(page, user);
   await startCrisis(page);
   await advanceThroughSteps(page, [3, 4]);
   await expireSubscription(user);
@@ -283,7 +283,7 @@ test("an expired subscription in the crisis chat does not end the crisis", async
 test("clearing the chat in Settings empties the open Coach tab", async ({ page }) => {
   const user = await createMember();
   await seedChat(user, 1);
-  await openAs(page, user, "/coach");
+  await openAppAsUser(page, user, "/coach");
   await coachSaid(page, "Answer 1").waitFor();
 
   await tab(page, "Settings").click();

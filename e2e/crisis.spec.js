@@ -8,7 +8,7 @@ import {
   startCrisis,
 } from "./support/crisis.js";
 import { button, expect, shown, test } from "./support/test.js";
-import { createMember, daysAgo, expireSubscription, openAs } from "./support/users.js";
+import { createMember, daysAgo, expireSubscription, openAppAsUser } from "./support/users.js";
 
 const SMALL_VIEWPORT = { height: 568, width: 320 };
 const PLAN = {
@@ -19,7 +19,7 @@ const PLAN = {
 async function openCrisis(page, profile) {
   const user = await createMember(profile);
   await user.call("PUT", "/plan", PLAN);
-  await openAs(page, user);
+  await openAppAsUser(page, user);
   await startCrisis(page);
   return user;
 }
@@ -28,7 +28,7 @@ test("the plan appears in a crisis offline", async ({ context, page }) => {
   await page.setViewportSize(SMALL_VIEWPORT);
   const user = await createMember();
   await user.call("PUT", "/plan", PLAN);
-  await openAs(page, user);
+  await openAppAsUser(page, user);
   await context.setOffline(true);
 
   await startCrisis(page);
@@ -162,7 +162,7 @@ test("accessibility at 200% text and 320 wide: Crisis, Yes and No are whole and 
   page,
 }) => {
   await page.setViewportSize(SMALL_VIEWPORT);
-  await openAs(page, await createMember({ products: ["cigarette", "vape"] }));
+  await openAppAsUser(page, await createMember({ products: ["cigarette", "vape"] }));
   await doubleText(page);
   await expect(button(page, "Crisis support")).toBeInViewport({ ratio: 1 });
 

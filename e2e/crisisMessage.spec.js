@@ -2,7 +2,7 @@ import { auditScreen } from "./support/accessibility.js";
 import { advanceThroughSteps, expectStep, getHeading, startCrisis } from "./support/crisis.js";
 import { recordMessage } from "./support/messages.js";
 import { button, expect, shown, test } from "./support/test.js";
-import { createMember, openAs } from "./support/users.js";
+import { createMember, openAppAsUser } from "./support/users.js";
 
 const PHASES = [
   { durationMs: 4000, expectedScale: 1, label: "Breathe in" },
@@ -13,7 +13,7 @@ const FRAME_MS = 50;
 
 test.beforeEach(async ({ page }) => {
   await page.clock.install();
-  await openAs(page, await createMember());
+  await openAppAsUser(page, await createMember());
 });
 
 /** Returns from /messages to Home, pauses the page's clock and starts a crisis. */

@@ -1,14 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { auditScreen } from "./support/accessibility.js";
 import { button, cutServer, expect, shown, test } from "./support/test.js";
-import { createMember, daysAgo, openAs } from "./support/users.js";
+import { createMember, daysAgo, openAppAsUser } from "./support/users.js";
 
 test("Home opens from the phone's own copy, keeps counting and explains its sums", async ({
   page,
 }) => {
   const quitAt = daysAgo(3);
   await page.clock.install();
-  await openAs(page, await createMember({ costPerDay: 60, quitAt }));
+  await openAppAsUser(page, await createMember({ costPerDay: 60, quitAt }));
   await cutServer(page);
   await page.reload();
   await expect(page.getByRole("img", { name: "3 days free, 0 h 0 min" })).toBeVisible();
@@ -27,7 +27,7 @@ test("after ten slips the savings rest at nothing, with a way forward", async ({
   for (let count = 0; count < 10; count += 1) {
     await user.call("POST", "/slips", { at: daysAgo(1), id: randomUUID() });
   }
-  await openAs(page, user);
+  await openAppAsUser(page, user);
   await button(page, "$0.00 saved").click();
   await expect(shown(page, "Every time you held off still counted.")).toBeVisible();
   await button(page, "Choose a new quit date").click();
@@ -36,7 +36,7 @@ test("after ten slips the savings rest at nothing, with a way forward", async ({
 
 test("a damaged quit date is fetched again", async ({ page }) => {
   const user = await createMember();
-  await openAs(page, user);
+  await openAppAsUser(page, user);
   const restoreServer = await cutServer(page);
   await page.evaluate((key) => {
     localStorage.setItem(key, localStorage.getItem(key).replace(/"quitAt":"[^"]*"/, '"quitAt":0'));
@@ -61,7 +61,7 @@ test("data from a newer release is left as it is, and the helplines stay open", 
 
 test("accessibility of Home, the helplines and a dead link", async ({ page }) => {
   await page.emulateMedia({ reducedMotion: "reduce" });
-  await openAs(page, await createMember({ quitAt: daysAgo(3.625) }));
+  await openAppAsUser(page, await createMember({ quitAt: daysAgo(3.625) }));
   await auditScreen(page, "home");
   await button(page, /saved$/).click();
   await auditScreen(page, "home-sum");

@@ -11,11 +11,11 @@ import {
   waitForRecordedSeconds,
 } from "./support/messages.js";
 import { button, expect, shown, tab, test } from "./support/test.js";
-import { createMember, openAs } from "./support/users.js";
+import { createMember, openAppAsUser } from "./support/users.js";
 
 /** Signs in as a new member and opens the message list from Home. */
 async function openMessages(page) {
-  await openAs(page, await createMember());
+  await openAppAsUser(page, await createMember());
   await button(page, /^A message to yourself/).click();
   await expect(page).toHaveURL("/messages");
 }

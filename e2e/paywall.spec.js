@@ -1,5 +1,5 @@
 import { button, cutServer, expect, shown, test } from "./support/test.js";
-import { createMember, freshAddress, openAs, userAt } from "./support/users.js";
+import { createMember, freshAddress, openAppAsUser, userAt } from "./support/users.js";
 
 function endPurchases(page, ending) {
   return page.evaluate(
@@ -9,7 +9,7 @@ function endPurchases(page, ending) {
 }
 
 test("without a subscription only the helplines and Settings open", async ({ page }) => {
-  await openAs(page, await userAt("lapsed@leeward.test"));
+  await openAppAsUser(page, await userAt("lapsed@leeward.test"));
   for (const path of ["/", "/crisis", "/journey", "/community", "/ritual", "/quit-date"]) {
     await page.goto(path);
     await expect(button(page, "Subscribe"), path).toBeVisible();
@@ -24,7 +24,7 @@ test("without a subscription only the helplines and Settings open", async ({ pag
 test("a cancelled, declined or unconfirmed purchase is explained, and Restore mends it", async ({
   page,
 }) => {
-  await openAs(page, await userAt(freshAddress()));
+  await openAppAsUser(page, await userAt(freshAddress()));
   await expect(page.getByRole("radio", { name: /\$49\.99 a year.*\$0\.96 a week/ })).toBeChecked();
   const restore = page.getByRole("link", { name: "Restore" });
   await restore.click();
@@ -50,7 +50,7 @@ test("offline, a subscription lasts 72 hours past its date", async ({ page }) =>
   const user = await createMember();
   const { expiresAt } = await user.call("GET", "/entitlement");
   await page.clock.install();
-  await openAs(page, user);
+  await openAppAsUser(page, user);
   await cutServer(page);
   await page.clock.setSystemTime(Date.parse(expiresAt) + 71 * 3_600_000);
   await expect(page.getByRole("img", { name: /^37\d days free/ })).toBeVisible();

@@ -1,14 +1,14 @@
 import { auditScreen } from "./support/accessibility.js";
 import { answerQuestions, signInAgain } from "./support/firstRun.js";
 import { button, cutServer, expect, shown, tab, test } from "./support/test.js";
-import { createMember, daysAgo, openAs } from "./support/users.js";
+import { createMember, daysAgo, openAppAsUser } from "./support/users.js";
 
 const PLAN_PATH = "/journey?view=plan";
 
 test("plan and history reach a second phone", async ({ newPhone, page }) => {
   const user = await createMember({ quitAt: daysAgo(10) });
   const restoreServer = await cutServer(page);
-  await openAs(page, user, PLAN_PATH);
+  await openAppAsUser(page, user, PLAN_PATH);
 
   await button(page, /^Choose your reasons/).click();
   await page.getByRole("checkbox", { name: "To be fitter" }).click();
@@ -45,7 +45,7 @@ test("plan and history reach a second phone", async ({ newPhone, page }) => {
 
 test("retaking the test shows the change in score", async ({ page }) => {
   const user = await createMember();
-  await openAs(page, user, PLAN_PATH);
+  await openAppAsUser(page, user, PLAN_PATH);
   await button(page, "Retake the test").click();
   await answerQuestions(page);
   await button(page, "Save my plan").click();
@@ -61,7 +61,7 @@ test("retaking the test shows the change in score", async ({ page }) => {
 });
 
 test("leaving an editor with unsaved text asks for confirmation", async ({ page }) => {
-  await openAs(page, await createMember(), PLAN_PATH);
+  await openAppAsUser(page, await createMember(), PLAN_PATH);
   await button(page, "Boredom").click();
   await page.getByRole("textbox").fill("call my sister");
   await button(page, "Back").click();
@@ -75,7 +75,7 @@ test("leaving an editor with unsaved text asks for confirmation", async ({ page 
 test("removing an if-then plan restores the suggestion", async ({ page }) => {
   const user = await createMember();
   await user.call("PUT", "/plan", { ifThen: { stress: "water the plants" } });
-  await openAs(page, user, PLAN_PATH);
+  await openAppAsUser(page, user, PLAN_PATH);
   await button(page, /water the plants/).click();
   await button(page, "Remove plan").click();
   await button(page.getByRole("dialog"), "Remove plan").click();
@@ -87,7 +87,7 @@ test("an eleventh reason is rejected and stays in its field", async ({ page }) =
   await user.call("PUT", "/plan", {
     reasons: Array.from({ length: 10 }, (_, index) => `Reason ${index}`),
   });
-  await openAs(page, user, "/plan/reasons");
+  await openAppAsUser(page, user, "/plan/reasons");
   await page.getByLabel("In your own words").fill("To sing again");
   await button(page, "Save").click();
   await expect(page.getByRole("alert")).toContainText("You can keep 10 reasons.");
@@ -95,7 +95,7 @@ test("an eleventh reason is rejected and stays in its field", async ({ page }) =
 });
 
 test("a savings goal needs a name and a price above zero", async ({ page }) => {
-  await openAs(page, await createMember(), "/plan/savings-goal");
+  await openAppAsUser(page, await createMember(), "/plan/savings-goal");
   await page.getByLabel("Price in USD").fill("0");
   await button(page, "Save").click();
   await expect(page.getByRole("alert")).toHaveText([
@@ -105,7 +105,7 @@ test("a savings goal needs a name and a price above zero", async ({ page }) => {
 });
 
 test("accessibility of Plan and its editors", async ({ page }) => {
-  await openAs(page, await createMember({ quitAt: daysAgo(-5) }), PLAN_PATH);
+  await openAppAsUser(page, await createMember({ quitAt: daysAgo(-5) }), PLAN_PATH);
   await expect(page.getByRole("checkbox")).toHaveCount(5);
   await auditScreen(page, "journey-plan");
   for (const [view, link, name] of [

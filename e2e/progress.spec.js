@@ -1,7 +1,7 @@
 import { auditScreen } from "./support/accessibility.js";
 import { createSlips, insertHistory } from "./support/history.js";
 import { button, cutServer, expect, shown, tab, test } from "./support/test.js";
-import { createMember, daysAgo, openAs } from "./support/users.js";
+import { createMember, daysAgo, openAppAsUser } from "./support/users.js";
 import { randomUUID } from "node:crypto";
 
 const PROGRESS_PATH = "/journey?view=progress";
@@ -24,7 +24,7 @@ async function deleteTodaysEntry(page, entryLabel) {
 }
 
 test("the longest run outlives a slip", async ({ page }) => {
-  await openAs(page, await createMember({ quitAt: daysAgo(10) }), PROGRESS_PATH);
+  await openAppAsUser(page, await createMember({ quitAt: daysAgo(10) }), PROGRESS_PATH);
   await expect(getMetric(page, "Longest run: 10 days. That's the one you're on")).toBeVisible();
 
   await tab(page, "Today").click();
@@ -44,7 +44,7 @@ test("a slip deleted from the calendar offline restores the run and syncs later"
   const user = await createMember();
   await createSlips(user, [0]);
   const restoreServer = await cutServer(page);
-  await openAs(page, user, PROGRESS_PATH);
+  await openAppAsUser(page, user, PROGRESS_PATH);
   await deleteTodaysEntry(page, "Slip");
   await expect(getMetric(page, "3 days. That's the one you're on")).toBeVisible();
 
@@ -60,7 +60,7 @@ test("a check-in deleted from the calendar no longer counts towards the best str
   const user = await createMember();
   const date = daysAgo(0).slice(0, 10);
   await user.call("POST", "/rituals", { craving: 2, date, id: randomUUID(), mood: 4 });
-  await openAs(page, user, PROGRESS_PATH);
+  await openAppAsUser(page, user, PROGRESS_PATH);
   await expect(getMetric(page, "1 best streak")).toBeVisible();
   await deleteTodaysEntry(page, "Check-in");
   await expect(getMetric(page, "0 best streak")).toBeVisible();
@@ -76,7 +76,7 @@ test("a craving deleted from the calendar is no longer counted", async ({ page }
     startedAt,
     stepsReached: 1,
   });
-  await openAs(page, user, PROGRESS_PATH);
+  await openAppAsUser(page, user, PROGRESS_PATH);
   await expect(getMetric(page, "1 craving passed")).toBeVisible();
   await deleteTodaysEntry(page, "Craving passed");
   await expect(getMetric(page, "0 cravings passed")).toBeVisible();
@@ -86,7 +86,7 @@ test("after ten slips a savings goal has no date and offers a new quit date", as
   const user = await createMember();
   await user.call("PUT", "/plan", { goal: { name: "A bicycle", price: 400 } });
   await createSlips(user, Array(10).fill(1));
-  await openAs(page, user, PROGRESS_PATH);
+  await openAppAsUser(page, user, PROGRESS_PATH);
   await expect(button(page, "A bicycle $0.00 of $400.00")).toBeVisible();
   await expect(shown(page, "At this pace")).toBeHidden();
   await expect(button(page, "Choose a new quit date")).toBeVisible();
@@ -95,7 +95,7 @@ test("after ten slips a savings goal has no date and offers a new quit date", as
 test("the hardest time of day links to the heads-up reminder", async ({ page }) => {
   const user = await createMember({ quitAt: daysAgo(31) });
   await insertHistory(user, 30);
-  await openAs(page, user, PROGRESS_PATH);
+  await openAppAsUser(page, user, PROGRESS_PATH);
   await button(page, /^A heads-up before 6:00\sPM/).click();
   await expect(page).toHaveURL("/settings/notifications");
 });
@@ -105,7 +105,7 @@ test("accessibility of Progress and a day's entries, with five years of history"
 }) => {
   const user = await createMember({ quitAt: daysAgo(1826) });
   await insertHistory(user, 1825);
-  await openAs(page, user, PROGRESS_PATH);
+  await openAppAsUser(page, user, PROGRESS_PATH);
   await expect(getMetric(page, "1,825 best streak")).toBeVisible();
   await page.getByRole("radio", { name: "All time" }).click();
   await expect(shown(page, "Cravings have eased, and your mood has lifted.")).toBeVisible();

@@ -11,12 +11,12 @@ import {
 } from "./support/notifications.js";
 import { getTimestamp, saveCheckIn } from "./support/ritual.js";
 import { button, cutServer, expect, shown, tab, test } from "./support/test.js";
-import { createMember, expireSubscription, openAs, query } from "./support/users.js";
+import { createMember, expireSubscription, openAppAsUser, query } from "./support/users.js";
 
 /** Opens Home at 07:00 yesterday with permission granted, and waits until the plan is applied. */
 async function openWithReminders(page, user) {
   await page.clock.install({ time: getTimestamp(-1, "07:00") });
-  await openAs(page, user);
+  await openAppAsUser(page, user);
   await setPermission(page, "granted");
   await bringToForeground(page);
   await expectNextTime(page, "milestone").toBeDefined();
@@ -36,7 +36,7 @@ function expectDeviceTokens(user) {
 }
 
 test("permission is requested from the ritual, after a commitment", async ({ page }) => {
-  await openAs(page, await createMember());
+  await openAppAsUser(page, await createMember());
   await button(page, /^Today's ritual/).click();
   await button(page, "I commit").click();
   expect(await getPendingReminders(page)).toEqual([]);
@@ -99,7 +99,7 @@ test("the heads-up is scheduled before the hardest hour", async ({ page }) => {
 test("08:00 set in Berlin becomes 08:00 in New York", async ({ newPhone }) => {
   const berlin = await newPhone({ timezoneId: "Europe/Berlin" });
   await berlin.clock.install({ time: "2026-02-09T12:00:00Z" });
-  await openAs(berlin, await createMember());
+  await openAppAsUser(berlin, await createMember());
   await openNotificationSettings(berlin);
   await button(berlin, "Allow notifications").click();
   await expectNextTime(berlin, "morning").toBe("2026-02-10T07:00:00.000Z");
@@ -122,7 +122,7 @@ test("a tap on a milestone reminder opens that milestone", async ({ page }) => {
 });
 
 test("a tap on the heads-up returns from a stacked screen to the plan", async ({ page }) => {
-  await openAs(page, await createMember());
+  await openAppAsUser(page, await createMember());
   await button(page, /^Today's ritual/).click();
   await button(page, "Save check-in").waitFor();
 
@@ -189,7 +189,7 @@ test("signing out offline stops reminders at once and post notices on reconnect"
 });
 
 test("accessibility of Notifications while they are blocked", async ({ page }) => {
-  await openAs(page, await createMember());
+  await openAppAsUser(page, await createMember());
   await setPermission(page, "blocked");
   await bringToForeground(page);
   await openNotificationSettings(page);
@@ -198,7 +198,7 @@ test("accessibility of Notifications while they are blocked", async ({ page }) =
 });
 
 test("accessibility of the reminder time picker", async ({ page }) => {
-  await openAs(page, await createMember());
+  await openAppAsUser(page, await createMember());
   await openNotificationSettings(page);
   await button(page, /^Evening time/).click();
   await button(page, "One hour later").waitFor();

@@ -2,10 +2,10 @@ import { randomUUID } from "node:crypto";
 import { auditScreen } from "./support/accessibility.js";
 import { getDate, getTimestamp, saveCheckIn, selectScore } from "./support/ritual.js";
 import { button, cutServer, expect, shown, test } from "./support/test.js";
-import { createMember, daysAgo, openAs } from "./support/users.js";
+import { createMember, daysAgo, openAppAsUser } from "./support/users.js";
 
 async function openRitual(page, user) {
-  await openAs(page, user);
+  await openAppAsUser(page, user);
   await button(page, /^Today's ritual/).click();
 }
 
@@ -126,7 +126,7 @@ test("a storage error is displayed and preserves the selected scores", async ({ 
 });
 
 test("an unknown lesson id links to the ritual", async ({ page }) => {
-  await openAs(page, await createMember(), "/lessons/lesson-99");
+  await openAppAsUser(page, await createMember(), "/lessons/lesson-99");
 
   await button(page, "Open today's ritual").click();
 

@@ -3,7 +3,7 @@ import { auditScreen } from "./support/accessibility.js";
 import { bringToForeground, getPendingReminders, setPermission } from "./support/notifications.js";
 import { openSettings, pickQuitDate, saveField } from "./support/settings.js";
 import { button, cutServer, expect, tab, test } from "./support/test.js";
-import { createMember, daysAgo, expireSubscription, openAs } from "./support/users.js";
+import { createMember, daysAgo, expireSubscription, openAppAsUser } from "./support/users.js";
 
 function fetchProfile(user) {
   return user.call("GET", "/profile");
@@ -141,7 +141,7 @@ test("appearance and haptics persist across a restart", async ({ page }) => {
 test("an unpaid user opens Settings from the Paywall and returns to it", async ({ page }) => {
   const user = await createMember();
   await expireSubscription(user);
-  await openAs(page, user);
+  await openAppAsUser(page, user);
   await button(page, "Settings").click();
   await expect(button(page, "Manage subscription Ended")).toBeVisible();
   await button(page, "Back").click();

@@ -1,6 +1,6 @@
 import { answerQuestions, askForCode, signInAgain, signInByCode } from "./support/firstRun.js";
 import { button, cutServer, expect, shown, test } from "./support/test.js";
-import { codeSentTo, createMember, freshAddress, openAs } from "./support/users.js";
+import { codeSentTo, createMember, freshAddress, openAppAsUser } from "./support/users.js";
 
 test("a returning user skips the test and gets their history back", async ({ page }) => {
   const { email } = await createMember();
@@ -30,7 +30,7 @@ test("sign-in keeps the address and offers a retry while the server is away", as
 
 test("a session that the server has ended leads to Sign-in and back", async ({ page }) => {
   const user = await createMember();
-  await openAs(page, user);
+  await openAppAsUser(page, user);
   await user.call("POST", "/auth/sign-out", {});
   await page.reload();
   await expect(page.getByRole("heading", { name: "Sign in again" })).toBeVisible();

@@ -3,13 +3,13 @@ import { randomUUID } from "node:crypto";
 import { auditScreen } from "./support/accessibility.js";
 import { expectServerRows } from "./support/crisis.js";
 import { button, expect, shown, tab, test } from "./support/test.js";
-import { createMember, daysAgo, openAs } from "./support/users.js";
+import { createMember, daysAgo, openAppAsUser } from "./support/users.js";
 
 /** Opens Home `dayCount` days after the quit date, with the time fixed. Returns that time. */
 async function openHomeAtDay(page, dayCount) {
   const now = Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
   await page.clock.setFixedTime(now);
-  await openAs(
+  await openAppAsUser(
     page,
     await createMember({ quitAt: new Date(now - dayCount * DAY_MS).toISOString() }),
   );
@@ -68,10 +68,10 @@ test("a deleted slip disappears from a second phone", async ({ newPhone, page })
   const user = await createMember({ quitAt: daysAgo(5) });
   await user.call("POST", "/slips", { at: daysAgo(2), id: randomUUID() });
   const secondPhone = await newPhone();
-  await openAs(secondPhone, user);
+  await openAppAsUser(secondPhone, user);
   await expect(secondPhone.getByRole("img", { name: "2 days free" })).toBeVisible();
 
-  await openAs(page, user);
+  await openAppAsUser(page, user);
   await button(page, /^Had a slip/).click();
   await button(page, /^Delete the slip/).click();
   await button(page, "Delete").click();
@@ -84,7 +84,7 @@ test("a deleted slip disappears from a second phone", async ({ newPhone, page })
 test("accessibility of the slip log", async ({ page }) => {
   const user = await createMember();
   await user.call("POST", "/slips", { at: daysAgo(1), id: randomUUID(), note: "At the party" });
-  await openAs(page, user);
+  await openAppAsUser(page, user);
   await button(page, /^Had a slip/).click();
   await page.getByRole("radio", { name: "Earlier" }).click();
   await auditScreen(page, "slips-form");

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { test as base, button, expect } from "./test.js";
-import { createMember, freshAddress, openAs, query, userAt } from "./users.js";
+import { createMember, freshAddress, openAppAsUser, query, userAt } from "./users.js";
 
 // All tests share one feed and one moderation queue. So each test finds its own posts by their
 // unique text, assumes nothing about other rows, and deletes its own rows when it ends.
@@ -17,7 +17,7 @@ export const test = base.extend({
   async openPhone({ newPhone }, provide) {
     await provide(async (user, path) => {
       const page = await newPhone();
-      await openAs(page, user, path);
+      await openAppAsUser(page, user, path);
       return page;
     });
   },

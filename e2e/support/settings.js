@@ -1,8 +1,8 @@
 import { button } from "./test.js";
-import { daysAgo, openAs } from "./users.js";
+import { daysAgo, openAppAsUser } from "./users.js";
 
 export async function openSettings(page, user) {
-  await openAs(page, user, "/settings");
+  await openAppAsUser(page, user, "/settings");
   await page.getByRole("heading", { name: "Settings" }).waitFor();
 }
 

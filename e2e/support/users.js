@@ -57,7 +57,7 @@ export async function createMember(profile) {
 }
 
 /** Opens the app at `path` with `user` signed in. Reloads preserve what the app has stored. */
-export async function openAs(page, user, path = "/") {
+export async function openAppAsUser(page, user, path = "/") {
   const { more: hasMorePages, ...syncedRecords } = await user.call("GET", "/sync");
   // A history of several pages is left for the app to sync, which it does on the root route.
   const storageEntries = buildStorageEntries(user, hasMorePages ? {} : syncedRecords);
