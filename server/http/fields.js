@@ -18,7 +18,7 @@ export const day = z.iso
   .refine((value) => value >= EARLIEST_DAY, TOO_EARLY)
   .refine((value) => value <= LATEST_DAY, TOO_LATE);
 
-const openEndedInstant = z.iso
+export const openEndedInstant = z.iso
   .datetime({ offset: true })
   .transform((value) => new Date(value))
   .pipe(z.date().min(EARLIEST_INSTANT, TOO_EARLY));

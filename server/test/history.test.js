@@ -52,6 +52,21 @@ test("a slip from the future is kept at the present time", async () => {
   assert.ok(at >= before && at <= isoDaysAgo(0));
 });
 
+test("a slip from a phone whose clock runs ahead is not clamped to before quitAt", async () => {
+  const member = await signIn(url);
+  const quitAt = isoDaysAgo(-0.01);
+  await member.put("/profile", { quitAt });
+  const slip = await member.post("/slips", aSlip({ at: isoDaysAgo(-0.02) }));
+  assert.equal(slip.at, quitAt);
+});
+
+test("a future slip is clamped to now when quitAt is more than a day ahead", async () => {
+  const member = await signIn(url);
+  await member.put("/profile", { quitAt: isoDaysAgo(-5) });
+  const slip = await member.post("/slips", aSlip({ at: isoDaysAgo(-6) }));
+  assert.ok(slip.at <= isoDaysAgo(0));
+});
+
 test("a note is counted in code points, trimmed, and rid of what cannot be stored", async () => {
   const member = await signIn(url);
   const full = "🌊".repeat(200);
