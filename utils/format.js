@@ -28,7 +28,9 @@ export function formatDate(when, style) {
   // A formatter keeps the zone that it was made in, so travel needs a new one.
   const key = `${style} ${date.getTimezoneOffset()} ${new Date().getTimezoneOffset()}`;
   if (!dateFormats.has(key)) {
-    dateFormats.set(key, new Intl.DateTimeFormat(phoneLocale.languageTag, DATE_STYLES[style]));
+    // The month grids are Gregorian, also in a locale such as fa-IR that defaults to another calendar.
+    const options = { ...DATE_STYLES[style], calendar: "gregory" };
+    dateFormats.set(key, new Intl.DateTimeFormat(phoneLocale.languageTag, options));
   }
   return dateFormats.get(key).format(date);
 }
