@@ -1,3 +1,4 @@
+import { BelowFold } from "../ui";
 import { CheckInTrend } from "./CheckInTrend";
 import { CravingPatterns } from "./CravingPatterns";
 import { DaySheet } from "./DaySheet";
@@ -22,9 +23,11 @@ export function ProgressView({
       <Totals isBeforeQuit={progress.countdownMinutes > 0} {...totals} />
       <WeekSummary history={history} today={today} />
       <HistoryCalendar history={history} onSelectDay={onSelectDay} today={today} />
-      <SavingsGoal goal={goal} profile={profile} progress={progress} />
-      <CheckInTrend rituals={history.rituals} today={today} />
-      <CravingPatterns crisisSessions={history.crisisSessions} slips={history.slips} />
+      <BelowFold>
+        <SavingsGoal goal={goal} profile={profile} progress={progress} />
+        <CheckInTrend rituals={history.rituals} today={today} />
+        <CravingPatterns crisisSessions={history.crisisSessions} slips={history.slips} />
+      </BelowFold>
       {daySheet ? <DaySheet {...daySheet} /> : null}
     </>
   );

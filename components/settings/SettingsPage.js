@@ -1,5 +1,5 @@
 import { t } from "../../locales";
-import { PageHeader, Screen } from "../ui";
+import { BelowFold, PageHeader, Screen } from "../ui";
 import { AboutRows } from "./AboutRows";
 import { AccountRows } from "./AccountRows";
 import { AppearanceSheet } from "./AppearanceSheet";
@@ -28,9 +28,11 @@ export function SettingsPage({ settings, tabbed }) {
       <PageHeader back={!tabbed} title={t("common.settings")} />
       {profile.quitAt ? <QuitRows profile={profile} /> : null}
       <AppRows {...settings} />
-      <CommunityRows displayName={profile.displayName} staff={account?.staff} />
-      <AccountRows {...settings} />
-      <AboutRows />
+      <BelowFold>
+        <CommunityRows displayName={profile.displayName} staff={account?.staff} />
+        <AccountRows {...settings} />
+        <AboutRows />
+      </BelowFold>
       {Dialog ? <Dialog onClose={closeDialog} {...settings} /> : null}
     </Screen>
   );

@@ -1,5 +1,6 @@
 export { BackButton } from "./BackButton";
 export { BarChart } from "./BarChart";
+export { BelowFold } from "./BelowFold";
 export { Block } from "./Block";
 export { Button } from "./Button";
 export { Card } from "./Card";
