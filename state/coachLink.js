@@ -2,7 +2,7 @@ import { createCoachSocket } from "../api/coachSocket";
 import { accountStore, currentAccountId } from "./accountStore";
 import { endExchange } from "./coachExchanges";
 import { refreshHistory } from "./coachHistory";
-import { changeChat, chatStore, liveTextStore, loadAccountChat } from "./coachStore";
+import { changeChat, chatStore, liveTextStore } from "./coachStore";
 import { readToken } from "./credentials";
 
 const LOST_ACCESS = ["no_entitlement", "unauthorized"];
@@ -40,9 +40,7 @@ const socket = createCoachSocket({
 });
 
 accountStore.subscribe(({ owner }, previous) => {
-  if (owner === previous.owner) return;
-  socket.close();
-  loadAccountChat();
+  if (owner !== previous.owner) socket.close();
 });
 
 /** Keeps the chat connected until the result is called, and then until its reply has ended. */

@@ -1,5 +1,6 @@
 import { createStore } from "zustand";
 import { shallow } from "zustand/shallow";
+import { accountStore } from "./accountStore";
 import { isUnsent } from "./coachExchanges";
 import { defineLocal, readLocal, saveLocal } from "./local";
 
@@ -28,8 +29,12 @@ function chatOf(exchanges) {
   };
 }
 
-/** Swaps all that is in memory for what the account now open has kept. */
-export function loadAccountChat() {
+accountStore.subscribe((state, previousState) => {
+  if (state.owner !== previousState.owner) loadAccountChat();
+});
+
+/** Replaces the in-memory chat with the current account's persisted draft and unsent messages. */
+function loadAccountChat() {
   chatStore.setState(chatOf(readLocal(keptUnsent)));
   draftStore.setState(readLocal(keptDraft));
   liveTextStore.setState("");
