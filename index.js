@@ -5,6 +5,7 @@ import { passkeys } from "./device/passkeys";
 import { LeewardApp } from "./LeewardApp";
 import { scheduler } from "./notifications/scheduler";
 import { defineServices } from "./services";
+import { launch } from "./state/session";
 
 const services = defineServices({
   ...deviceServices,
@@ -15,4 +16,6 @@ const services = defineServices({
   serverUrl: Constants.expoConfig.extra.serverUrl,
 });
 
+// Called before the first render, so that storage is read while the router loads.
+launch(services);
 registerRootComponent(() => <LeewardApp services={services} />);

@@ -5,6 +5,7 @@ import { Platform } from "react-native";
 import { LeewardApp } from "../LeewardApp";
 import { defineServices } from "../services";
 import { fonts } from "../src/design";
+import { launch } from "../state/session";
 import { appHost, servicesOfHost } from "./host";
 import { sampleBilling } from "./sampleBilling";
 
@@ -30,4 +31,5 @@ function DevApp() {
   return fontsLoaded || Platform.OS === "web" ? <LeewardApp services={services} /> : null;
 }
 
+launch(services);
 registerRootComponent(DevApp);

@@ -9,9 +9,8 @@ export function useAppLaunch() {
   const status = useLaunch((state) => state.status);
 
   useEffect(() => {
-    if (status === "opening") launch(services);
-    else hideSplash();
-  }, [services, status]);
+    if (status !== "opening") hideSplash();
+  }, [status]);
 
   return { appearance: usePreference("appearance"), retry: () => launch(services), status };
 }

@@ -7,7 +7,7 @@ import { act, renderRouter } from "expo-router/testing-library";
 import { ServicesContext } from "../context/ServicesContext";
 import "../index";
 import { DEVICE } from "../state/deviceStore";
-import { useLaunch } from "../state/session";
+import { launch } from "../state/session";
 import { writeRecords } from "../storage/records";
 import { FakeWebSocket } from "./FakeWebSocket";
 
@@ -81,7 +81,7 @@ async function launchApp() {
   global.fetch = () => Promise.reject(new TypeError("Network request failed"));
   const storedToken = JSON.stringify({ accountId: ACCOUNT_ID, token: "token" });
   jest.spyOn(services.sessionToken, "read").mockResolvedValue(storedToken);
-  useLaunch.setState({ status: "opening" });
+  await launch(services);
   renderRouter("./app", {
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
