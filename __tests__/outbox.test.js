@@ -1,10 +1,9 @@
 import fc from "fast-check";
-import { shareLibraries, simulatePhone } from "../test/simulatedPhone";
+import { simulatePhone } from "../test/simulatedPhone";
 
 const ACCOUNTS = ["first", "second"];
 
 jest.useFakeTimers();
-shareLibraries();
 
 function slip(id) {
   return { at: "2027-01-05T10:00:00.000Z", id };
@@ -101,7 +100,7 @@ test("every write shown as saved reaches the server once, in order, under its ow
     seed: 13,
   });
   expect(writesSaved).toBeGreaterThan(3000);
-}, 120_000);
+});
 
 test("a refused write is set aside, and the next one still goes", async () => {
   const faults = [];

@@ -26,9 +26,6 @@ jest.mock("react-native-reanimated/mock", () => ({
 }));
 jest.mock("../components/messages/MessagePlayer", () => ({ MessagePlayer: jest.fn(() => null) }));
 
-// With a cold cache, the first render transforms the modules that React Native loads lazily.
-jest.setTimeout(60_000);
-
 export const NOW = new Date(2027, 2, 10, 12).getTime();
 
 const ROUTES = {

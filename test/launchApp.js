@@ -40,9 +40,6 @@ jest.mock("../notifications/scheduler", () => ({
   scheduler: require("../dev/localPush").localPush,
 }));
 
-// With a cold cache, the first launch transforms every module of the app.
-jest.setTimeout(120_000);
-
 const ACCOUNT_ID = "account-1";
 
 const [[renderRoot]] = registerRootComponent.mock.calls;

@@ -1,4 +1,5 @@
 import { EMPTY_PLAN } from "@leeward/rules/plan";
+import { loadStateModules } from "./stateModules";
 
 const NEVER = new Promise(() => {});
 
@@ -62,18 +63,15 @@ export function simulatePhone({ nextDiskFault = () => false, nextNetworkFault = 
     };
   }
 
-  /** Kills the running app and gives a new one, not yet launched. */
+  /** Terminates the running app and returns a new instance that has not been launched. */
   function restart() {
     life += 1;
     jest.clearAllTimers();
-    jest.resetModules();
-    jest.doMock("expo-crypto", () => ({ randomUUID: () => `id-${(serial += 1)}` }));
     const storage = {
       getAllKeys: onDisk(() => [...disk.keys()]),
       multiGet: onDisk((keys) => keys.map((key) => [key, disk.get(key)])),
       setItem: onDisk((key, text) => void disk.set(key, text)),
     };
-    jest.doMock("@react-native-async-storage/async-storage", () => storage);
     global.fetch = whileAlive(answer);
     const sessionToken = {
       clear: onDisk(() => void (keychain = null)),
@@ -81,13 +79,15 @@ export function simulatePhone({ nextDiskFault = () => false, nextNetworkFault = 
       write: onDisk((text) => void (keychain = text)),
     };
 
-    const { beginSession, launch, signOut, useLaunch } = require("../state/session");
-    const { deviceStore } = require("../state/deviceStore");
-    const { accountStore, currentAccountId } = require("../state/accountStore");
+    const modules = loadStateModules({
+      "@react-native-async-storage/async-storage": storage,
+      "expo-crypto": { randomUUID: () => `id-${(serial += 1)}` },
+    });
+    const { accountStore, beginSession, currentAccountId, deviceStore, launch } = modules;
     return {
-      commit: require("../state/outbox").commit,
+      commit: modules.commit,
       launch: () => launch({ serverUrl: "http://localhost", sessionToken }),
-      readSynced: require("../state/synced").readSynced,
+      readSynced: modules.readSynced,
       records: () => accountStore.getState().records,
       signedInAs() {
         const { session } = deviceStore.getState().records;
@@ -98,21 +98,13 @@ export function simulatePhone({ nextDiskFault = () => false, nextNetworkFault = 
         server.tokens.set(token, id);
         return beginSession({ account: { id }, token });
       },
-      signOut,
-      status: () => useLaunch.getState().status,
-      sync: require("../state/sync").sync,
+      signOut: modules.signOut,
+      status: () => modules.useLaunch.getState().status,
+      sync: modules.sync,
     };
   }
 
   return { disk, restart, server };
-}
-
-/** These libraries hold no state, so each restart shares one copy instead of loading them again. */
-export function shareLibraries() {
-  for (const name of ["react", "zustand", "zustand/shallow"]) {
-    const library = jest.requireActual(name);
-    jest.doMock(name, () => library);
-  }
 }
 
 function reply(status, body) {

@@ -80,7 +80,7 @@ beforeEach(async () => {
   render(<CoachScreen />);
   await act(() => jest.advanceTimersByTimeAsync(0));
   await act(async () => FakeWebSocket.getLatest().emitOpen());
-}, 60_000);
+});
 
 test("a delta re-renders only the live bubble", async () => {
   await sendMessage("I have a craving");

@@ -1,22 +1,23 @@
-import { AxeBuilder } from "@axe-core/playwright";
 import { expect } from "@playwright/test";
+import { createRequire } from "node:module";
 
-const WCAG = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
+const AXE_PATH = createRequire(import.meta.url).resolve("axe-core/axe.min.js");
+const WCAG_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
+const COLOR_RULES = ["color-contrast", "link-in-text-block"];
 const SMALL_PHONE = { height: 568, width: 320 };
 const TABLET = { height: 1180, width: 820 };
 
 /**
- * Holds what is on screen to WCAG A and AA in both themes, and to fitting a tablet, a small phone
- * and that phone at 200% text. With SCREENSHOTS set to a folder, it saves a picture of each.
+ * Checks the current screen for WCAG A and AA violations in both themes, and for text overflow on
+ * a tablet, a small phone and that phone at 200% text. If SCREENSHOTS names a directory, a
+ * screenshot of each is saved there, prefixed with `name`.
  */
 export async function auditScreen(page, name) {
   const viewport = page.viewportSize();
-  await expectNoViolations(page, `${name}-light`, (axe) => axe.withTags(WCAG));
+  await expectNoViolations(page, `${name}-light`, WCAG_TAGS);
   await page.emulateMedia({ colorScheme: "dark" });
   // A theme changes colours and nothing else.
-  await expectNoViolations(page, `${name}-dark`, (axe) =>
-    axe.withRules(["color-contrast", "link-in-text-block"]),
-  );
+  await expectNoViolations(page, `${name}-dark`, COLOR_RULES);
   await page.emulateMedia({ colorScheme: "light" });
 
   await page.setViewportSize(TABLET);
@@ -48,11 +49,16 @@ export async function doubleText(page) {
   return () => tag.evaluate((element) => element.remove());
 }
 
-async function expectNoViolations(page, name, configure) {
+async function expectNoViolations(page, name, tagsOrRuleIds) {
   await settle(page, name);
-  const { violations } = await configure(new AxeBuilder({ page }).setLegacyMode()).analyze();
-  const found = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-  expect.soft(found, name).toEqual([]);
+  if (!(await page.evaluate(() => "axe" in window))) await page.addScriptTag({ path: AXE_PATH });
+  expect.soft(await page.evaluate(listViolations, tagsOrRuleIds), name).toEqual([]);
+}
+
+async function listViolations(runOnly) {
+  const options = { resultTypes: ["violations"], runOnly, selectors: false };
+  const { violations } = await window.axe.run(options);
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
 async function expectTextToFit(page, name) {
