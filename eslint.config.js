@@ -28,6 +28,14 @@ const MAY_IMPORT = {
 const FOLDERS = [...Object.keys(MAY_IMPORT), "dev", "e2e", "scripts", "test"];
 const TOOLING = ["dev/**", "e2e/**", "scripts/**", "**/test/**", "__tests__/**"];
 
+const NON_REACT_FILES = [
+  "{api,constants,content,e2e,locales,plugins,rules,scripts,server,storage}/**",
+  "dev/server/**",
+];
+const reactRuleNames = expoConfig
+  .flatMap(({ rules = {} }) => Object.keys(rules))
+  .filter((name) => name.startsWith("react"));
+
 const zones = [
   ...Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
     from: FOLDERS.filter((other) => other !== folder && !allowed.includes(other)),
@@ -54,6 +62,11 @@ module.exports = defineConfig([
       "prefer-const": "error",
     },
     settings: { "import/ignore": ["node_modules"] },
+  },
+  // The React rules are half of ESLint's run time.
+  {
+    files: NON_REACT_FILES,
+    rules: Object.fromEntries(reactRuleNames.map((name) => [name, "off"])),
   },
   {
     ignores: TOOLING,

@@ -1,5 +1,6 @@
 import { execFileSync } from "node:child_process";
 import { cpSync, symlinkSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 
 export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, "../..");
@@ -15,6 +16,8 @@ const PREBUILD_INPUTS = ["app.config.js", "assets", "constants", "package.json",
 export function exportBundles(outputDirectory) {
   const platforms = ["--platform", "android", "--platform", "ios"];
   const args = ["export", ...platforms, "--source-maps", "--output-dir", outputDirectory];
+  // By default Metro uses one worker on two cores.
+  args.push("--max-workers", String(availableParallelism()));
   // The hermes-compiler package has no binary for Linux on Arm.
   if (process.platform === "linux" && process.arch === "arm64") args.push("--no-bytecode");
   runCli("expo", args);
