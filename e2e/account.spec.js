@@ -190,7 +190,8 @@ test("a second account on the phone sees and sends nothing of the first", async 
   await restoreServer();
   await signInAgain(page, secondUser.email);
 
-  await Promise.all([page.waitForResponse(/\/coach\/messages/), tab(page, "Coach").click()]);
+  await tab(page, "Coach").click();
+  await expect(button(page, "I had a slip")).toBeVisible();
   await expect(page.getByText("Answer 1")).toHaveCount(0);
   await tab(page, "Settings").click();
   await expect(button(page, "Display name Not set")).toBeVisible();

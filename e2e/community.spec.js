@@ -15,7 +15,7 @@ import {
   test,
 } from "./support/community.js";
 import { button, cutServer, expect, shown, tab } from "./support/test.js";
-import { createMember, query } from "./support/users.js";
+import { createMember, openAppAsUser, query } from "./support/users.js";
 
 const CRISIS_TEXT = "I don't want to be alive anymore";
 const CRISIS_HELPLINE = "988 Suicide & Crisis Lifeline";
@@ -84,10 +84,10 @@ test("a post is limited to 1,000 code points after trimming", async ({ author, o
   await expect(getCard(page, "🌿")).toContainText("Pending review");
 });
 
-test("offline, the feed offers a retry", async ({ author, openPhone }) => {
+test("offline, the feed offers a retry", async ({ author, page }) => {
   const post = await publishPost(author, "Back online.");
-  const page = await openPhone(author, "/");
   await cutServer(page);
+  await openAppAsUser(page, author);
   await tab(page, "Community").click();
   await expect(shown(page, "You're offline")).toBeVisible();
 

@@ -7,7 +7,7 @@ import {
   getHeading,
   startCrisis,
 } from "./support/crisis.js";
-import { button, expect, shown, test } from "./support/test.js";
+import { button, expect, freezeTime, shown, test } from "./support/test.js";
 import { createMember, daysAgo, expireSubscription, openAppAsUser } from "./support/users.js";
 
 const SMALL_VIEWPORT = { height: 568, width: 320 };
@@ -25,6 +25,7 @@ async function openCrisis(page, profile) {
 }
 
 test("the plan appears in a crisis offline", async ({ context, page }) => {
+  await page.emulateMedia({ reducedMotion: "no-preference" });
   await page.setViewportSize(SMALL_VIEWPORT);
   const user = await createMember();
   await user.call("PUT", "/plan", PLAN);
@@ -62,6 +63,7 @@ test("Yes offline sends exactly one slip, with its note, on reconnection", async
   context,
   page,
 }) => {
+  await freezeTime(page);
   const user = await openCrisis(page);
   await context.setOffline(true);
   await closeCrisis(page, "Yes");
@@ -78,7 +80,9 @@ test("Yes offline sends exactly one slip, with its note, on reconnection", async
 test("deleting the slip of a mistaken Yes restores the counters, also after sync", async ({
   page,
 }) => {
-  const user = await openCrisis(page, { costPerDay: 60, quitAt: daysAgo(5) });
+  const quitAt = daysAgo(5);
+  await freezeTime(page);
+  const user = await openCrisis(page, { costPerDay: 60, quitAt });
   await closeCrisis(page, "Yes");
   await button(page, "Done").click();
   await expectServerRows(user, "/slips").toHaveLength(1);
@@ -103,12 +107,12 @@ for (const { cause, expectedPath, revokeAccess } of [
 ]) {
   test(`${cause} leads to ${expectedPath} only after the crisis has ended`, async ({ page }) => {
     const user = await openCrisis(page);
-    await revokeAccess(user);
     const syncResponse = page.waitForResponse(
       async (response) =>
         response.status() === 401 ||
         (response.url().includes("/sync") && (await response.text()).includes('"expired"')),
     );
+    await revokeAccess(user);
     await advanceThroughSteps(page, [3]);
     await syncResponse;
 
@@ -133,6 +137,7 @@ test("accessibility of the crisis steps", async ({ page }) => {
 });
 
 test("accessibility of each kind of exercise", async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: "no-preference" });
   await openCrisis(page);
   await advanceThroughSteps(page, [3]);
   for (const [kind, title] of Object.entries({

@@ -11,9 +11,11 @@ const PHASES = [
 ];
 const FRAME_MS = 50;
 
+test.use({ reducedMotion: "no-preference" });
+
 test.beforeEach(async ({ page }) => {
   await page.clock.install();
-  await openAppAsUser(page, await createMember());
+  await openAppAsUser(page, await createMember(), "/messages");
 });
 
 /** Returns from /messages to Home, pauses the page's clock and starts a crisis. */
@@ -76,9 +78,9 @@ test("acceptance 4", async ({ context, page }) => {
 
 test("accessibility of the message step", async ({ page }) => {
   await recordMessage(page, "video", { seconds: 1 });
-  await button(page, "Back").click();
-  await startCrisis(page);
+  await startCrisisWithPausedClock(page);
   await advanceThroughSteps(page, [2]);
   await button(page, "Pause").click();
+  await page.clock.resume();
   await auditScreen(page, "crisis-message");
 });

@@ -1,6 +1,6 @@
 import { auditScreen } from "./support/accessibility.js";
 import { createSlips } from "./support/history.js";
-import { button, expect, shown, test } from "./support/test.js";
+import { button, expect, freezeTime, shown, test } from "./support/test.js";
 import { createMember, openAppAsUser } from "./support/users.js";
 
 test("a member who only vapes gets milestone texts without claims about smoke", async ({
@@ -16,6 +16,7 @@ test("a member who only vapes gets milestone texts without claims about smoke", 
 test("a link to a milestone that a slip locked shows the time remaining", async ({ page }) => {
   const user = await createMember();
   await createSlips(user, [1]);
+  await freezeTime(page);
   await openAppAsUser(page, user, "/milestone/72h");
   await expect(shown(page, "This one opens in 2 d.")).toBeVisible();
   await expect(shown(page, "Where this comes from")).toBeHidden();

@@ -1,13 +1,14 @@
+import { DAY_MS } from "@leeward/rules/time";
 import { randomUUID } from "node:crypto";
 import { auditScreen } from "./support/accessibility.js";
-import { button, cutServer, expect, shown, test } from "./support/test.js";
+import { button, cutServer, expect, freezeTime, shown, test } from "./support/test.js";
 import { createMember, daysAgo, openAppAsUser } from "./support/users.js";
 
 test("Home opens from the phone's own copy, keeps counting and explains its sums", async ({
   page,
 }) => {
   const quitAt = daysAgo(3);
-  await page.clock.install();
+  await freezeTime(page);
   await openAppAsUser(page, await createMember({ costPerDay: 60, quitAt }));
   await cutServer(page);
   await page.reload();
@@ -16,7 +17,7 @@ test("Home opens from the phone's own copy, keeps counting and explains its sums
   await expect(button(page, "11 h life, estimate")).toBeVisible();
   await expect(button(page, /^Next: circulation improves 2 weeks · 11 d to go/)).toBeVisible();
 
-  await page.clock.fastForward("12:00:00");
+  await page.clock.setFixedTime(Date.parse(quitAt) + 3.5 * DAY_MS);
   await expect(button(page, "5,040 minutes")).toBeVisible();
   await button(page, "$210.00 saved").click();
   await expect(page.getByRole("dialog")).toContainText("$60.00 a day for the 3 d 12 h");
@@ -60,7 +61,6 @@ test("data from a newer release is left as it is, and the helplines stay open", 
 });
 
 test("accessibility of Home, the helplines and a dead link", async ({ page }) => {
-  await page.emulateMedia({ reducedMotion: "reduce" });
   await openAppAsUser(page, await createMember({ quitAt: daysAgo(3.625) }));
   await auditScreen(page, "home");
   await button(page, /saved$/).click();

@@ -13,11 +13,9 @@ import {
 import { button, expect, shown, tab, test } from "./support/test.js";
 import { createMember, openAppAsUser } from "./support/users.js";
 
-/** Signs in as a new member and opens the message list from Home. */
+/** Signs in as a new member and opens the message list. */
 async function openMessages(page) {
-  await openAppAsUser(page, await createMember());
-  await button(page, /^A message to yourself/).click();
-  await expect(page).toHaveURL("/messages");
+  await openAppAsUser(page, await createMember(), "/messages");
 }
 
 async function startAudioRecording(page) {
@@ -48,7 +46,9 @@ function simulateFullStorage(page) {
 }
 
 test("acceptance 5", async ({ page }) => {
-  await openMessages(page);
+  await openAppAsUser(page, await createMember());
+  await button(page, /^A message to yourself/).click();
+  await expect(page).toHaveURL("/messages");
   await openRecorder(page, ["microphone"]);
   await button(page, "Open camera").click();
 
@@ -61,7 +61,7 @@ test("acceptance 5", async ({ page }) => {
 });
 
 test("acceptance 6", async ({ context, page }) => {
-  await openMessages(page);
+  await Promise.all([page.waitForResponse(/\/sync/), openMessages(page)]);
   const requestMethods = new Set();
   const socketUrls = [];
   context.on("request", (request) => requestMethods.add(request.method()));

@@ -113,10 +113,18 @@ test("a double tap on Approve does not approve the next item", async ({ author, 
   // The rows after the tapped one belong to this test too, so a regression cannot affect another.
   await insertPendingPosts(author, { label: "Tapped", rowCount: 12, startOffset: "1 day" });
   const page = await openPhone(await createModerator(), "/moderation");
-  await button(await scrollToCard(page, "Tapped 1."), "Approve").dblclick({ delay: 80 });
+  const tappedCard = await scrollToCard(page, "Tapped 1.");
+  const nextButton = button(await scrollToCard(page, "Tapped 2."), "Approve");
+  // The page's clock advances 1 ms a poll, so both taps fall within the double-tap interval.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await button(tappedCard, "Approve").click();
+  await expect
+    .poll(() => page.clock.runFor(1).then(() => tappedCard.count()), { intervals: [150] })
+    .toBe(0);
+  await nextButton.click({ force: true });
+  await page.clock.resume();
 
-  await expect(getCard(page, "Tapped 1.")).toHaveCount(0);
-  await expect(button(getCard(page, "Tapped 2."), "Approve")).toBeEnabled();
+  await expect(nextButton).toBeEnabled();
   const approvedRows = await query(
     "select text from posts where author_id = $1 and status = 'approved'",
     [author.id],

@@ -7,6 +7,8 @@ const PLAN_PATH = "/journey?view=plan";
 
 test("plan and history reach a second phone", async ({ newPhone, page }) => {
   const user = await createMember({ quitAt: daysAgo(10) });
+  const now = Date.now();
+  await page.clock.setFixedTime(now);
   const restoreServer = await cutServer(page);
   await openAppAsUser(page, user, PLAN_PATH);
 
@@ -30,6 +32,7 @@ test("plan and history reach a second phone", async ({ newPhone, page }) => {
   await expect.poll(async () => (await user.call("GET", "/slips")).items).toHaveLength(1);
 
   const secondPage = await newPhone();
+  await secondPage.clock.setFixedTime(now);
   await secondPage.goto("/");
   await signInAgain(secondPage, user.email);
   await tab(secondPage, "Journey").click();

@@ -198,8 +198,7 @@ test("accessibility of Notifications while they are blocked", async ({ page }) =
 });
 
 test("accessibility of the reminder time picker", async ({ page }) => {
-  await openAppAsUser(page, await createMember());
-  await openNotificationSettings(page);
+  await openAppAsUser(page, await createMember(), "/settings/notifications");
   await button(page, /^Evening time/).click();
   await button(page, "One hour later").waitFor();
   await auditScreen(page, "notifications-time");

@@ -4,9 +4,8 @@ import { getDate, getTimestamp, saveCheckIn, selectScore } from "./support/ritua
 import { button, cutServer, expect, shown, test } from "./support/test.js";
 import { createMember, daysAgo, openAppAsUser } from "./support/users.js";
 
-async function openRitual(page, user) {
-  await openAppAsUser(page, user);
-  await button(page, /^Today's ritual/).click();
+function openRitual(page, user) {
+  return openAppAsUser(page, user, "/ritual");
 }
 
 async function fetchRituals(user) {

@@ -1,3 +1,5 @@
+import { HOUR_MS } from "@leeward/rules/time";
+import { setTimeout as sleep } from "node:timers/promises";
 import { createCannedCoach } from "../../dev/server/cannedCoach.js";
 import { readDevSettings } from "../../dev/server/settings.js";
 import { startServer } from "../../server/start.js";
@@ -43,13 +45,23 @@ export async function tapSocket(page) {
   return tap;
 }
 
-/** Leads the page's socket to a second real server, whose model throws while `model.down`. */
-export async function startServerWithModelDown(page) {
+/**
+ * Connects the page's socket to a second real server. Its model throws while `model.isDown`, and
+ * stalls one reply after the delta `model.stallAfter`, until the socket closes.
+ */
+export async function startCoachServer(page) {
   const model = {
-    down: true,
-    streamReply(request) {
-      if (model.down) throw new Error("The model server is down");
-      return createCannedCoach().streamReply(request);
+    isDown: false,
+    stallAfter: null,
+    async *streamReply(request) {
+      if (model.isDown) throw new Error("streamReply was called while model.isDown is true");
+      for await (const delta of createCannedCoach().streamReply(request)) {
+        yield delta;
+        if (delta.text === model.stallAfter) {
+          model.stallAfter = null;
+          await sleep(HOUR_MS, undefined, { ref: false, signal: request.signal });
+        }
+      }
     },
   };
   const settings = { ...readDevSettings({ DATABASE_URL, LOG_LEVEL: "error" }), port: 0 };

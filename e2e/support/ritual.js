@@ -1,11 +1,9 @@
 import { DAY_MS } from "@leeward/rules/time";
 import { button, shown } from "./test.js";
 
-const START_TIME = Date.now();
-
 /** The UTC date `dayOffset` days from today, as YYYY-MM-DD. */
 export function getDate(dayOffset) {
-  return new Date(START_TIME + dayOffset * DAY_MS).toISOString().slice(0, 10);
+  return new Date(Date.now() + dayOffset * DAY_MS).toISOString().slice(0, 10);
 }
 
 /** The ISO timestamp of `timeOfDay` (HH:mm, UTC) on that date. */

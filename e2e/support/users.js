@@ -61,16 +61,15 @@ export async function openAppAsUser(page, user, path = "/") {
   const { more: hasMorePages, ...syncedRecords } = await user.call("GET", "/sync");
   // A history of several pages is left for the app to sync, which it does on the root route.
   const storageEntries = buildStorageEntries(user, hasMorePages ? {} : syncedRecords);
+  const initialPath = hasMorePages ? "/" : path;
 
-  await page.goto("/metadata.json");
-  await page.evaluate((entries) => {
+  const initScript = await page.addInitScript((entries) => {
     for (const [key, value] of entries) localStorage.setItem(key, JSON.stringify(value));
   }, storageEntries);
-  if (hasMorePages || path === "/") {
-    await page.goto("/");
-    await page.getByRole("heading", { level: 1 }).waitFor();
-  }
-  if (path !== "/") await page.goto(path);
+  await page.goto(initialPath);
+  await initScript.dispose();
+  if (initialPath === "/") await page.getByRole("heading", { level: 1 }).waitFor();
+  if (initialPath !== path) await page.goto(path);
 }
 
 function buildStorageEntries({ id: accountId, token }, syncedRecords) {

@@ -7,12 +7,16 @@ import { allowanceAt } from "../coach/allowance.js";
 import { HEARTBEAT_MS } from "../coach/sockets.js";
 import { atOnce, newMember, tally } from "./support/client.js";
 import { askUntilCapped, endingOf, openCoach } from "./support/coachSocket.js";
+import { waitIfNearMidnight } from "./support/midnight.js";
 import { startTestServer } from "./support/testServer.js";
+
+const PAGO_PAGO_OFFSET_HOURS = -11;
 
 mock.timers.enable({ apis: ["setInterval"] });
 const { model, query, url } = await startTestServer();
 
 test("the 50th message passes and the 51st does not, whatever the user tries", async () => {
+  await waitIfNearMidnight(PAGO_PAGO_OFFSET_HOURS);
   const member = await newMember(url);
   await member.put("/profile", { timezone: "Pacific/Pago_Pago" });
   const coach = await openCoach(member);

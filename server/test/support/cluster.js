@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
-import { after } from "node:test";
+import { after, beforeEach } from "node:test";
 import pg from "pg";
 import { dropDatabase } from "../../../dev/server/database.js";
 import { createClient } from "./client.js";
+import { waitIfNearMidnight } from "./midnight.js";
 import { createQueryFunction, createScratchDatabase } from "./scratchDatabase.js";
 import { DEV_ENTRY, spawnServer } from "./serverProcess.js";
 
@@ -12,6 +13,7 @@ export async function createCluster() {
   const pool = new pg.Pool({ connectionString: databaseUrl, max: 1 });
   const servers = [];
 
+  beforeEach(() => waitIfNearMidnight());
   after(async () => {
     await pool.end();
     await Promise.all(servers.map((server) => server.sendSignal("SIGKILL")));

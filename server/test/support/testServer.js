@@ -7,6 +7,7 @@ import { readDevSettings } from "../../../dev/server/settings.js";
 import { migrateDatabase } from "../../db/migrate.js";
 import { startServer } from "../../start.js";
 import { createClient, createModerator } from "./client.js";
+import { waitIfNearMidnight } from "./midnight.js";
 import { createScratchDatabase, createQueryFunction } from "./scratchDatabase.js";
 import { createScriptedModel } from "./scriptedModel.js";
 
@@ -34,6 +35,7 @@ export async function startTestServer(variables) {
   });
   const url = `http://127.0.0.1:${port}`;
 
+  beforeEach(() => waitIfNearMidnight());
   beforeEach(() => services.model.reset());
   after(async () => {
     await stop();
