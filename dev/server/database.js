@@ -20,6 +20,8 @@ export function databaseNameOf(url) {
 
 /** Creates the database unless it is there, so a role that cannot create one can be given one. */
 export async function createDatabase(url) {
+  // Without a name, pg connects to the database named after the role, which is not the app's.
+  if (!databaseNameOf(url)) throw new Error("createDatabase: url has no database name");
   try {
     await run(url, "select 1");
   } catch (error) {

@@ -20,7 +20,8 @@ after(async () => {
 
 /** Asserts that the dev entry exits with code 1, printing one line that matches `expected`. */
 async function assertStartFails(env, expected) {
-  const { exitCode, getOutput } = await spawnServer(DEV_ENTRY, env);
+  const { exitCode, getOutput, sendSignal, url } = await spawnServer(DEV_ENTRY, env);
+  if (url) sendSignal("SIGKILL");
   assert.equal(await exitCode, 1);
   assert.match(getOutput(), expected);
   assert.doesNotMatch(getOutput(), /\n/);
