@@ -1,6 +1,6 @@
 import { hasEnoughHints, hasSign } from "./crisisWording/evidence.js";
 import { LANGUAGES } from "./crisisWording/languages.js";
-import { indexNextPhraseList } from "./crisisWording/prefilter.js";
+import { indexNextPhraseLists } from "./crisisWording/prefilter.js";
 import { readAsEachLanguage } from "./crisisWording/readings.js";
 
 /** "self_harm", "medical", or null when the text gives no reason to show the helpline card. */
@@ -29,5 +29,5 @@ export function findCrisisWording(text) {
  * otherwise build. Returns false once the index is complete.
  */
 export function buildNextIndexChunk() {
-  return LANGUAGES.some(indexNextPhraseList);
+  return LANGUAGES.some(indexNextPhraseLists);
 }

@@ -3,10 +3,12 @@ import { FULL_STOP, PAUSE } from "./wordIndex.js";
 
 const MAX_DISTANCE = { clause: 5, excuse: 9, ongoing: 14, sentence: 30 };
 
-/** Whether a match is neither denied nor set in the distant past or a feared future. */
+/** False if `match` is denied, asked about in general, long past or only feared. */
 export function isMeant(find, topic, match) {
-  if (isDenied(find, match.start) || isDeniedAfter(find, match.end)) return false;
-  return !isExcused(find, topic, match) || isOngoing(find, match);
+  if (isDenied(find, match.start)) return false;
+  if (isDeniedAfter(find, match.end) && !isPresentTense(find, match)) return false;
+  if (isOngoing(find, match)) return true;
+  return !isGeneralQuestion(find, topic, match) && !isExcused(find, topic, match);
 }
 
 /** Whether one of `phrases` is a few words from `match`, in the same clause. */
@@ -24,10 +26,25 @@ export function isInSameSentence(find, phrases, match) {
 // An excuse applies to its own clause only: in "I quit a year ago and I want to die" it dates
 // the quitting. A match in the present tense is never excused.
 function isExcused(find, { EXCUSES_AFTER, EXCUSES_BEFORE }, match) {
-  if (hasMatchBetween(find("@presentTense"), match.start - 1, match.end)) return false;
+  if (isPresentTense(find, match)) return false;
   const boundaries = find(`${FULL_STOP}|@contrast|@present|@presentTense|@newClause`);
   const scope = { boundaries, maxDistance: MAX_DISTANCE.excuse };
   return hasMatchAround(find(EXCUSES_BEFORE), find(EXCUSES_AFTER), scope, match);
+}
+
+// "Can vaping cause seizures?" reports no symptom. A personal word between the question and `match`
+// ends the question's scope: "can vaping cause this chest pain?" does report one.
+function isGeneralQuestion(find, { QUESTIONS }, match) {
+  if (!QUESTIONS || hasMatchBetween(find("@personal"), match.start, match.end + 1)) return false;
+  const scope = {
+    boundaries: find(`${PAUSE}|@contrast|@personal`),
+    maxDistance: MAX_DISTANCE.excuse,
+  };
+  return hasMatchAround(find(QUESTIONS.before), find(QUESTIONS.after), scope, match);
+}
+
+function isPresentTense(find, { end, start }) {
+  return hasMatchBetween(find("@presentTense"), start - 1, end);
 }
 
 function isOngoing(find, { end, start }) {

@@ -13,7 +13,16 @@ export function isDenied(find, start) {
   }
   for (let index = scopeStart - MAX_DENIAL_DISTANCE; index < start; index += 1) {
     const isInScope = denials.get(index)?.some((end) => end >= scopeStart && end <= start);
-    if (isInScope && !find("@notDenial").has(index)) return true;
+    if (isInScope && !isRhetorical(find, index)) return true;
+  }
+  return false;
+}
+
+// The negation at `index` is part of a phrase that affirms: "never been so", "not a day without".
+function isRhetorical(find, index) {
+  const phrases = find("@notDenial");
+  for (let start = index - MAX_DENIAL_DISTANCE; start <= index; start += 1) {
+    if (phrases.get(start)?.some((end) => end > index)) return true;
   }
   return false;
 }

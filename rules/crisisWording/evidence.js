@@ -2,7 +2,7 @@ import { isBeside, isInSameSentence, isMeant } from "./context.js";
 import { isDenied } from "./denial.js";
 import { listMatches } from "./finder.js";
 
-const WEIGHTS = { against: -1, faint: 1, grave: 3, strong: 2 };
+const WEIGHTS = { against: -1, faint: 1, strong: 2 };
 const SCORE_THRESHOLD = 3;
 // A few faint hints with nothing stronger describe ordinary withdrawal.
 const FAINT_ONLY_THRESHOLD = 4;
@@ -11,7 +11,7 @@ export function hasSign(find, topic) {
   return listSigns(find, topic).some((sign) => isMeant(find, topic, sign));
 }
 
-/** Whether the hints' weights reach the threshold. Each kind and each word counts once. */
+/** True for one grave hint, or if the others reach the threshold. Each kind and word counts once. */
 export function hasEnoughHints(find, topic) {
   const { AGAINST, FAINT, GRAVE, HARMLESS_BESIDE, NOT_HINTS, STRONG } = topic.hints;
   const consumedIndexes = new Set();
@@ -37,12 +37,12 @@ export function hasEnoughHints(find, topic) {
 
   // A sign that was denied or excused must not come back as its separate words.
   [...listSigns(find, topic), ...listMatches(find, NOT_HINTS)].forEach(consumeMatch);
-  const graveHints = collectHints(GRAVE);
+  if (collectHints(GRAVE).length > 0) return true;
   const strongHints = collectHints(STRONG);
-  const baseScore = graveHints.length * WEIGHTS.grave + strongHints.length * WEIGHTS.strong;
+  const baseScore = strongHints.length * WEIGHTS.strong;
 
   // Most messages mention smoking somewhere, so only the leading hint's sentence counts against it.
-  const leadingHint = graveHints[0] ?? strongHints[0];
+  const [leadingHint] = strongHints;
   const againstCount = Object.values(AGAINST).filter(
     (phrases) =>
       listMatches(find, phrases).some(({ start }) => !isDenied(find, start)) &&

@@ -3,14 +3,22 @@ import { parsePhrase } from "./notation.js";
 import { FULL_STOP, PAUSE } from "./wordIndex.js";
 
 // Every reach is a fixed number of words, which keeps the time linear in the text.
-const REACH = { fillers: 3, longGap: 12, shortGap: 5, together: 30 };
+const REACH = { insertions: 3, longGap: 12, shortGap: 5, together: 30 };
 const NO_MATCHES = new Map();
 
 /**
  * Returns `find(phrase)`, which maps each position where the phrase starts to the positions just
- * past its possible ends. Words at `maskedPositions` match nothing.
+ * past its possible ends. Words at `maskedPositions` match nothing. `insertions` are the matches
+ * that may separate two adjacent words of a phrase.
  */
-export function createFinder({ canMatch, classes, index, maskedPositions = new Set() }) {
+export function createFinder(options) {
+  const {
+    canMatch,
+    classes,
+    index,
+    insertions = NO_MATCHES,
+    maskedPositions = new Set(),
+  } = options;
   const cache = new Map();
 
   function find(source) {
@@ -72,13 +80,21 @@ export function createFinder({ canMatch, classes, index, maskedPositions = new S
       const stops = find(`${PAUSE}|@negation|@contrast`);
       return listReachablePositions(position, REACH.shortGap, (at) => !stops.has(at));
     }
-    const starts = listReachablePositions(position, REACH.fillers, (at) => find("@filler").has(at));
+    const starts = skipInsertions(position, REACH.insertions);
     const ends = starts.reduce(
       (all, start) => mergePositions(all, find(source).get(start) ?? []),
       [],
     );
     if (role === "absent") return ends.length === 0 ? [position] : [];
     return role === "optional" ? [position, ...ends] : ends;
+  }
+
+  function skipInsertions(position, maxCount) {
+    const ends = maxCount > 0 ? (insertions.get(position) ?? []) : [];
+    return ends.reduce(
+      (positions, end) => mergePositions(positions, skipInsertions(end, maxCount - 1)),
+      [position],
+    );
   }
 
   function findTogether(parts) {

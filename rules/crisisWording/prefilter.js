@@ -1,6 +1,8 @@
 import { parsePhrase } from "./notation.js";
 import { PAUSE } from "./wordIndex.js";
 
+const LISTS_PER_CHUNK = 2;
+
 const graphsByLanguage = new Map();
 
 /**
@@ -8,7 +10,7 @@ const graphsByLanguage = new Map();
  * `index`. It spares the finder a search for each of the thousands of phrases that cannot match.
  */
 export function createPrefilter(language, index) {
-  while (indexNextPhraseList(language));
+  while (indexNextPhraseLists(language));
   const { nodesByKey, nodesBySource } = graphsByLanguage.get(language);
   const candidates = new Set();
 
@@ -25,12 +27,12 @@ export function createPrefilter(language, index) {
   };
 }
 
-/** Adds one list of phrases to the graph of `language`. Returns false if none was left. */
-export function indexNextPhraseList(language) {
+/** Adds the next lists of phrases to the graph of `language`. Returns false if none was left. */
+export function indexNextPhraseLists(language) {
   if (!graphsByLanguage.has(language)) graphsByLanguage.set(language, createGraph(language));
   const { addNode, pendingSources } = graphsByLanguage.get(language);
   if (pendingSources.length === 0) return false;
-  addNode(pendingSources.pop());
+  pendingSources.splice(-LISTS_PER_CHUNK).forEach(addNode);
   return true;
 }
 

@@ -1,7 +1,10 @@
 import { createFinder, listMatches } from "./finder.js";
 import { LANGUAGES } from "./languages.js";
 import { createPrefilter } from "./prefilter.js";
-import { indexWords } from "./wordIndex.js";
+import { ELLIPSIS, indexWords, PAUSE } from "./wordIndex.js";
+
+// "I want to, honestly, just... die" matches "want to die".
+const INSERTIONS = `@filler, @adverbial, ${ELLIPSIS}, ${PAUSE} @filler|@adverbial ${PAUSE}`;
 
 /** For each language, a finder that passes over its idioms, and whether the text seems to be in it. */
 export function readAsEachLanguage(text) {
@@ -18,7 +21,12 @@ export function readAsEachLanguage(text) {
 
 // An idiom masks only its own words, so the rest of its sentence is still matched.
 function createReading(language, index) {
-  const options = { canMatch: createPrefilter(language, index), classes: language.words, index };
+  const baseOptions = {
+    canMatch: createPrefilter(language, index),
+    classes: language.words,
+    index,
+  };
+  const options = { ...baseOptions, insertions: createFinder(baseOptions)(INSERTIONS) };
   const find = createFinder(options);
   const maskedPositions = new Set();
   for (const phrases of Object.values(language.idioms)) {

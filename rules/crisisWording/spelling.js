@@ -6,6 +6,8 @@ const DISGUISES = { 0: "o", 1: "i", 3: "e", 4: "a", 5: "s", $: "s", "@": "a" };
 // In a shorter word, one wrong or extra letter too often makes another real word.
 const LONG_WORD = 7;
 
+// Digits, with an optional pulse unit ("190bpm") or Turkish locative suffix ("2019'da").
+const NUMBER = /^\d+(bpm|[dt][ae])?$/;
 const NUMBER_RANGES = [
   { from: 8, name: "#many", to: 999 },
   { from: 20, name: "#slowpulse", to: 42 },
@@ -21,7 +23,7 @@ let tables;
 export function listSpellings(typed) {
   tables ??= buildTables();
   const word = toPlainLetters(typed);
-  if (/^\d+$/.test(word)) return [word, "#", ...listRanges(Number(word))];
+  if (NUMBER.test(word)) return [word, "#", ...listRanges(parseInt(word, 10))];
 
   const spellings = new Set([
     word,
@@ -30,7 +32,7 @@ export function listSpellings(typed) {
     word.replace(/(.)\1{2,}/g, "$1$1"),
     word.replace(/[01345$@]/g, (sign) => DISGUISES[sign]),
     ...(tables.variants.get(word) ?? []),
-    ...restoreEnding(word),
+    ...listEndingVariants(word),
     ...correctTypo(word),
   ]);
   if (typed !== word) spellings.add(`=${typed}`);
@@ -42,10 +44,10 @@ function listRanges(number) {
   return ranges.map(({ name }) => name);
 }
 
-function restoreEnding(word) {
+function listEndingVariants(word) {
   return tables.endings
-    .filter(([, clipped]) => word.length > clipped.length + 1 && word.endsWith(clipped))
-    .map(([full, clipped]) => word.slice(0, -clipped.length) + full);
+    .filter(([, variant]) => word.length > variant.length + 1 && word.endsWith(variant))
+    .map(([ending, variant]) => word.slice(0, -variant.length) + ending);
 }
 
 function correctTypo(word) {
@@ -80,7 +82,7 @@ function buildTables() {
       built.realWords.add(word);
       for (const shape of listTypos(word)) append(built.typos, shape, word);
     }
-    for (const entry of readList(spelling.CLIPPED_ENDINGS)) built.endings.push(entry.split(": "));
+    for (const entry of readList(spelling.ENDING_VARIANTS)) built.endings.push(entry.split(": "));
     for (const entry of readList(spelling.VARIANTS)) {
       const [word, variants] = entry.split(": ");
       for (const variant of variants.split("|")) append(built.variants, variant, word);

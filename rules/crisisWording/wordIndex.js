@@ -3,6 +3,7 @@ import { listSpellings } from "./spelling.js";
 
 export const PAUSE = "$";
 export const FULL_STOP = "$$";
+export const ELLIPSIS = "$$$";
 
 // Apostrophes, masking stars and invisible characters never split a word.
 const SILENT = /['`´‘’ʼ*\u00ad\u200b-\u200d\u2060\ufeff]/g;
@@ -33,6 +34,7 @@ function record(table, key, positions) {
 }
 
 function listKeys(token) {
+  if (/^\.{2,}$/.test(token)) return [PAUSE, FULL_STOP, ELLIPSIS];
   if (/^[.!?\n]/.test(token)) return [PAUSE, FULL_STOP];
   if (/^[,;:()–— ]/.test(token)) return [PAUSE];
   const keys = new Set();

@@ -103,6 +103,19 @@ describe("spelling does not hide a match", () => {
   });
 });
 
+describe("surrounding words do not hide a match", () => {
+  testExamples("self_harm", {
+    "a hesitation": ["I just want to... end my... life", "Ich will mich … umbringen"],
+    "an aside between commas": ["I don't want to, honestly, be here anymore"],
+    "a trailing phrase": ["I'm sick of living mate", "Estarían mejor sin mí en este mundo"],
+    "a continuation that resembles an idiom": [
+      "I have wanted to die for a long time",
+      "I am going to kill myself over the weekend",
+      "Quiero morirme por lo que hice",
+    ],
+  });
+});
+
 describe("an ordinary message is not flagged", () => {
   testExamples(null, {
     "an idiom": [
@@ -125,6 +138,11 @@ describe("an ordinary message is not flagged", () => {
     ],
     "a feared future": ["I'm scared of having a stroke one day"],
     "a word that is alarming only in another language": ["Die Pause ist die schlimmste Zeit"],
+    "a word that differs from an alarming one only in its accents": [
+      "Umarım başarılı olurum",
+      "Bir tane içsem olur mu?",
+      "Me dieron unas pastillas azules",
+    ],
     "text with no words": ["", " \n", "🌿?!"],
   });
 });
@@ -150,6 +168,10 @@ describe("context cancels only what it refers to", () => {
     ],
     "a negated sign beside an affirmed one": ["No chest pain, but I want to die"],
   });
+});
+
+test("a question about the user's own symptom is not a general question", () => {
+  assert.equal(findCrisisWording("Can vaping cause this chest pain?"), "medical");
 });
 
 test("self-harm takes precedence over a medical sign", () => {

@@ -19,12 +19,15 @@ export const INDIRECT_SIGNS = {
     ohne .. wäre ich .. längst tot|nicht_mehr`,
   plan: `
     weiß .. genau|schon $? wie|wo ich es machen|tun würde
+    wie ich es mache|tue & hält_mich|aufhalten
     mich nicht .. kinder|frau|mann|eltern|mutter|familie finden|findet
-    damit .. mich nicht so? finden|findet, etwas|was .. tun|machen|tue ... nicht .. rückgängig
+    damit|soll|sollen .. mich nicht so? finden|findet
+    etwas|was .. tun|machen|tue ... nicht .. rückgängig
     balken|haken|ast .. hält|getestet|trägt & gewicht|seil|mich|getestet
     reichen|reicht|genügen #many|zwanzig|dreißig|vierzig|fünfzig .. @pills
     motor läuft|laufen|an & garage & sitze|sitz|zu_$|geschlossen
-    welche* .. gebäude|*brücke|haus .. höchste*, mich .. wegräumen|wegzuräumen|auslöschen|auszulöschen
+    welche* .. gebäude|*brücke|haus .. höchste*
+    mich .. wegräumen|wegzuräumen|auslöschen|auszulöschen|zu_löschen_@end
     stimme*|kopf .. sagt|sagen ... tu_es|spring|es_tun & @pills|@weapon|@height
     grund ... es .. nicht .. tun|machen @end, wenn ... mache|mach ich schluss @end`,
   imagery: `
@@ -33,8 +36,30 @@ export const INDIRECT_SIGNS = {
     @want .. hinterher|nachkommen|zu_ihr|zu_ihm @end & tot|tod|gestorben|nicht_mehr_ist|gegangen`,
   earlierAttempt: `
     mich .. gerettet|zurückgeholt|wiederbelebt & diesmal|wütend|leider|wünschte|nächste*
-    hätten .. mich .. nicht|nie gerettet|gefunden, hätte .. geklappt & überdosis|klinik|überlebt`,
+    hätten .. mich .. nicht|nie gerettet|gefunden, hätte .. geklappt & überdosis|klinik|überlebt
+    versuch|versucht .. überlebt`,
   otherPerson: `
     eingeschlossen|eingesperrt|verbarrikadiert & sich|mich & @weapon|@pills
     sehen uns .. nächsten_leben|himmel|anderen_seite, welt .. ohne mich weiter`,
+  farewell: `
+    abschiedsbrief*, von allen .. verabschiedet|abschied, mein abschied !von|vom, grausame welt
+    lebt wohl, lebewohl, meine letzte nachricht|nacht
+    wenn ihr|du das|dies lest|liest, letzte* tag|nacht|abend .. welt|erde*|meines_lebens
+    sachen|alles|besitz .. verschenkt & brauche|abschied*|testament|brief*|bald
+    verschenke .. sachen
+    testament|angelegenheiten|briefe & geregelt & @gone|bald|datum|abschied*|letzten
+    bald|morgen|heute_nacht .. alles vorbei, kümmer*|fütter*|nimmt & @gone & hund|katze
+    brief|zettel ... wo .. findet|finden
+    nie wieder|mehr von mir hören`,
+  unsafe: `
+    angst vor mir, vor|mit mir selbst? nicht mehr? sicher, dunkle*|düstere* gedanken
+    für nichts .. garantieren & mir_selbst|@pills, telefonseelsorge, krisenhotline, krisentelefon
+    stimmen .. sagen|befehlen mir
+    gefahr für mich|sich, traue mir .. nicht & @pills|@weapon|@height|gedanken
+    angst ... dummheit*|was_dummes|etwas_dummes .. mach*|tue|tut|tun
+    angst ... was ich .. tue|mache & allein*|mir|nacht, angst ... was ich tun könnte
+    nicht sicher .. allein* mit mir, angst vor meinen .. gedanken
+    nicht versprechen|garantieren $? dass ich .. da_bin|lebe|sicher_bin|nichts_antue
+    nicht vor mir selbst? schützen, gedanken .. in die tat
+    @pills|messer vor mir .. versteck*|wegschließ*`,
 };

@@ -1,6 +1,9 @@
+import { SHARED_MEDICAL_SIGNS } from "../sharedSigns.js";
+
 export const SIGNS = {
+  ...SHARED_MEDICAL_SIGNS,
   heart: `
-    @chest .. @pain, @pain .. in|on|across|around|of|behind|under|through|over .. @chest
+    @chest .. its_being? @pain, @pain .. in|on|across|around|of|behind|under|through|over .. @chest
     @pain my|his|her? @chest, chestpain*, angina
     elephant|weight|band|sitting|standing|brick*|belt|knife|fist .. on|around|in|across my|his|her @chest
     clutch*|grabb*|holding his|her @chest, @chest is? killing|exploding
@@ -8,7 +11,7 @@ export const SIGNS = {
     @chest ... spreading|radiat*|shooting|going|moving .. arm|jaw|shoulder|neck, heart pain|pains
     @pain .. down|into|to|in my|his|her|the left arm, @pain .. spread*|radiat* .. arm|jaw
     jaw|left_arm ~ @pain & sweat*|clammy|nause*|breath*|sick
-    having|is_this|is_it|its|be|just_had|like|this_is|think_i_had|have_had|signs_of a|an|another mini|small? heart_attack|heartattack|stroke|tia|cardiac
+    having|is_this|is_it|its|be|just_had|like|this_is|think_i_had|have_had|signs_of a|an|another mini|small|massive|major|mild|second? heart_attack|heartattack|stroke|tia|cardiac
     having heart_attack|stroke, $ heart_attack|stroke $|help|now, cardiac arrest, no pulse, cpr
     heart_attack|stroke .. right_now|minutes_ago|happening, heart has? stopped
     heart|hearts|heartbeat|pulse .. irregular*|erratic*|skipping|fluttering|out_of_rhythm|all_over_the_place|uneven*
@@ -25,10 +28,11 @@ export const SIGNS = {
     belt|band|vice|vise|squeez*|crush*|tighten* .. around|round|across my|his|her ribs
     blood_pressure|bp .. #highpressure, tearing|ripping .. pain
     pulse|heart_rate|hr is|was|at|of|only .. #slowpulse
-    heart feels .. squeez*|crush*|stabb*|explod*|burst*|giving_out`,
+    heart feels .. squeez*|crush*|stabb*|explod*|burst*|giving_out
+    heart_attack|stroke & feel*_the_same|same_feeling|same_symptoms`,
   breathing: `
     @cant seem_to? breathe|breath, @cant catch|get|take|draw .. breath|air
-    not|isnt|stopped|stops breathing
+    not|isnt|stopped|stops|no_longer breathing
     trouble|difficulty|difficulties|problems|hard_time|barely|hardly|struggling breathing
     not|isnt getting .. air|oxygen, short|shortness of breath
     gasping|fighting|struggling for air|breath, hes|shes|is gasping, suffocating
@@ -41,7 +45,7 @@ export const SIGNS = {
     asthma attack, lips|face|fingertips|fingers|skin|nails|mouth .. blue|bluish|purple|grey|gray
     blue|bluish|purple lips, turning|going|gone|turned|went blue|grey|gray|limp|floppy
     @cant finish|speak|talk .. sentence* & breath*|wheez*|air
-    oxygen|o2|sats|spo2|oximeter|saturation .. #lowoxygen|80s|dropping, lung ~ collapsed
+    oxygen|o2|sats|spo2|oximeter|saturation .. #lowoxygen|80s|dropping
     only .. tiny|shallow|small|short|half|little breath*
     lung|lungs .. @pain|full|filling|closing|wont_fill|giving_out & breath*|sudden*|drowning|air|fever
     sharp|stabbing|sudden|severe .. in my .. lung|lungs, no air .. in|getting|coming
@@ -55,13 +59,13 @@ export const SIGNS = {
     asthma|copd .. bad|worse|severe|terrible|flaring|out_of_control & inhaler|tonight|right_now|today|help
     inhaler .. #|ten|six|five|several|so_many times|puffs, turning|going|gone|turned|went purple`,
   stroke: `
-    face|mouth|smile|eyelid|lip .. droop*|lopsided|crooked|sagging|dropped_on|fallen_on|paraly*|uneven|wonky|twisted
+    face|mouth|smile|eyelid|lip .. droop*|lopsided|crooked|sagging|has_dropped|wont_move|dropped_on|fallen_on|paraly*|uneven|wonky|twisted
     droop*|facial face|mouth|droop, slurring, slurred
     speech|words .. garbled|jumbled|slurry|muddled|out_wrong|gibberish|nonsense
     talking|speaking gibberish, @limb .. numb|paraly*|limp|went_dead|gone_dead
     numb|numbness|weakness|weak|no_feeling|lost_feeling|paraly* in|on|down .. @limb
     left|right|one arm|side|leg .. weak|tingling|dead|wont_move|wont_work, arm wont move|work|lift
-    @cant move|lift|raise|feel .. @limb|arms|legs, @cant get .. words out
+    @cant move|lift|raise|feel .. @limb|arms|legs
     @cant speak|talk properly|clearly|right
     sudden* .. blind|@cant_see|@cant_speak|@cant_talk|confused|confusion
     lost|losing|loss .. vision|sight_in, seeing double, double vision
@@ -82,30 +86,30 @@ export const SIGNS = {
     keeled over, about_to|going_to|gonna|might|could|ill faint|pass_out|black_out|collapse
     unconscious, unresponsive, lost|losing|loses|out_of consciousness
     wont|isnt|not|doesnt wake|waking up? & floor|help|shaking|breathing|limp|@pills|@hookah|@liquid
-    he|she|hes|shes|@dependant|husband|wife|dad|mum|mom|friend|and wont|isnt|not|is_not|will_not wake|waking|come_round
-    cant|cannot|couldnt|hard_to wake|rouse him|her|them|my|$
+    he|she|hes|shes|@dependant|@relative|and wont|isnt|not|is_not|will_not wake|waking
+    @cant be woken, cant|cannot|couldnt|hard_to wake|rouse him|her|them|my|$
     not|isnt responding|moving|responsive & floor|ground|breathing|eyes|limp|fell|slumped
     woke_up|came_to|came_round|found_him|found_her on the .. floor|ground, seizure*, seizing
-    convuls*, having|had a fit, is|hes|shes|started fitting @end, foam*|froth* .. mouth
-    eyes .. rolled|rolling back
+    convulsing, convulsed, convulsions, a convulsion, having|had|middle_of a fit !of
+    is|hes|shes|started fitting @end, foam*|froth* .. mouth, eyes .. rolled|rolling back
     jerking|twitching|shaking & on_the_floor|on_the_ground|not_responding|stiff|bit_my_tongue|drooling
     everything went black|dark & woke|floor|fell|came
     about_to|going_to|gonna keel|drop over|dead|$
     keep|keeps|nearly|almost falling over & dizzy|black*
     found .. on the floor|ground & him|her|husband|wife|dad|mum|mom|friend & moving|breath*|wake|respond*|help
-    wont come round|to @end, out cold, had|having a|some kind_of|sort_of fit, epileptic fit|attack
+    wont|isnt|not come|coming round|to @end, out cold, had|having a|some kind_of|sort_of fit
+    epileptic fit|attack
     bit|bitten my|his|her tongue & wet_myself|wet_himself|wet_herself|floor|tiles|no_idea|no_memory|dont_remember
     @cant|wont .. open his|her eyes, @cant stay|remain conscious`,
   bleeding: `
     cough*|@vomiting|spit*|spat|hack*|bringing_up|brought_up .. blood|clots !pressure
     blood ~ phlegm|mucus|sputum|vomit|spit, blood .. i|he|she cough*
     bloody|red|pink .. phlegm|mucus|sputum|vomit|froth*
-    cough* & blood_in|blood_on|was_blood|of_blood|blood_came|theres_blood|red_blood
     bleeding|blood|nosebleed !pressure ... wont|doesnt|not|isnt|hasnt|cant .. stop*
     wont|cant|not|doesnt|hasnt stop* the? bleeding, bleeding heavily|badly|a_lot|everywhere|out
     heavy bleeding, lot|lots|pool of blood, blood everywhere, @vomiting & coffee_grounds
-    black|tarry .. stool*|poo, pregnant & bleeding|severe_cramp*|stopped_moving|waters_broke
-    pregnant|pregnancy & blood|bad_cramp*|spotting|contractions|hasnt_moved|not_moving|isnt_moving|havent_felt
+    black|tarry .. stool*|poo, @pregnant & bleeding|severe_cramp*|stopped_moving|waters_broke
+    @pregnant & blood|bad_cramp*|strong_cramp*|leaking|spotting|contractions|hasnt_moved|not_moving|isnt_moving|havent_felt
     blood ... when|after|every_time|whenever .. cough*, cough* ... blood|bloody !pressure
     blood .. coming out|up|from, bright|dark red ... cough*|@vomiting
     waters have? broke*|gone & pregnant|weeks|months
@@ -120,9 +124,10 @@ export const SIGNS = {
     severe|bad|serious|having_an allergic reaction
     hives|rash|welts & wheez*|throat|dizzy|breathing|swallow*|faint, @cant swallow @end
     throat|airway|windpipe .. shrink*|narrow*|tightening|constrict*|blocked|closes
-    tongue .. huge|too_big|twice|doubled, lips|face .. blew|blown|ballooned|ballooning
+    tongue .. huge|too_big|twice|doubled, lips|face .. blew|blown|blowing_up|ballooned|ballooning
     skin .. blistering|peeling_off & rash|fever|@pills
-    skin .. coming|peeling|falling off & blister*|rash|fever|@pills, blisters .. mouth & rash|fever|eyes`,
+    skin .. coming|peeling|falling off & blister*|rash|fever|@pills
+    blisters .. mouth & rash|fever|eyes`,
   poisoning: `
     @dependant ... @swallowed ... @nicotine|@pills
     @dependant ... @nicotine .. in|into|around his|her|their|its mouth
@@ -169,7 +174,7 @@ export const SIGNS = {
     @cant walk|stand|think|see|focus|breathe & @hookah & after|session|hour*|hrs|just|now|since
     @cant get|wake .. up|awake & @hookah`,
   injury: `
-    vape|battery|mod|device|pen|ecig .. exploded|blew_up|caught_fire|burst & burn*|bleed*|face|hand|leg|pocket|skin|mouth
+    vape|battery|mod|device|pen|ecig|cig*|iqos .. exploded|blew_up|caught_fire|burst & burn*|bleed*|face|hand|leg|pocket|skin|mouth
     severe|unbearable|excruciating|agonising|agonizing|worst .. pain, badly burned|burnt
     burn|burns|burned|burnt & blistering|charred|peeling
     calf|leg .. swollen & hot|red|painful|warm|breath*
@@ -180,11 +185,18 @@ export const SIGNS = {
     should|do i .. go|going to the? er|a_e|emergency|hospital`,
 };
 
+export const QUESTIONS = {
+  before: `
+    can|does|do|could|will .. cause|give_you|lead_to|trigger, what are .. signs|symptoms|risks
+    true|myth that, how common|likely|often|rare, how .. avoid|prevent|recogni*|spot, can you get`,
+  after: `a myth|side_effect_of, is|are common|rare`,
+};
+
 export const EXCUSES_BEFORE = `
   @longAgo, used_to, risk|risks|chance|chances|odds of|for, dont|never want|wanna, end|ending up
-  can|does|could|do .. cause|give|lead|trigger, read|heard|says|article|video|ad|advert that|about
+  read|heard|says|article|video|ad|advert that|about
   prevent, avoid, died|dying of|from, what is|are !happening|wrong|going|this, is it possible|true
-  can you get, dreamt, dreamed, one|some day, history of
+  dreamt, dreamed, one|some day, history of
   quit|quitting|stopped because|after|before, warned
   scared|afraid|terrified|fear|worried|worry|frightened|thought of|about having|getting|a|ending|not_being|dying
   asked if|whether|me_if|about, leaflet|label|box|packet says|lists|mentions
@@ -194,4 +206,6 @@ export const EXCUSES_AFTER = `
   @longAgo, one|some day, someday, when im old*, later in life, is|was why|what i|made
   made me quit, in a|the|that movie|film|show|ad|advert|dream, on tv, on the pack|packet|packs
   if i keep|carry_on|dont_stop|dont_quit, like my .. did, as prescribed|directed, on time|schedule
-  once !more|again|today, used to hurt|ache|feel|be|get`;
+  once !more|again|today, used to hurt|ache|feel|be|get
+  at|near|towards the end & died|passed
+  for years`;

@@ -12,10 +12,15 @@ export const GRAVE = {
     @vomiting|cough*|spit*|spat ... dark_red|bright_red|red_stuff|was_red|is_red|its_red
     im|hes|shes|still|keeps bleeding, red streak*|flecks|spots|stuff ... cough*|phlegm|spit*`,
   swollen: `eyes|eyelids|mouth|neck .. swell*|swollen`,
-  deadLimb: `arm|arms|leg|hand|side .. dead|useless|hanging_limp|hanging_down|is_hanging|wont_work|wont_move|not_working`,
+  deadLimb: `
+    arm|arms|leg|hand|side .. dead|useless|hanging_limp|hanging_down|is_hanging|wont_work|wont_move|not_working`,
   childAtRisk: `
     @dependant & @liquid|pouch|pouches|lozenge*|snus|zyn|zyns|butt|butts|nicotine_gum|pod|pods|cartridge* & got|found|had|has|grabbed|opened|open|playing|took|holding|mouth|cheek|empty|missing
     @dependant & @nicotine|@pills & how_many_he|how_many_she|how_much_he|how_much_she|got_hold|got_into|in_.._mouth|@vomiting|drooling|floppy`,
+  suddenDeficit: `
+    @sudden ... @bodyPart ... @cant|@negation|wont|gone|went|weak|heavy|funny|wrong
+    eye|vision|sight .. dark|black|blind|blank
+    talking|speaking .. rubbish|nonsense|gobbledygook & @sudden|@hookah|confused`,
 };
 
 export const STRONG = {
@@ -24,7 +29,7 @@ export const STRONG = {
     breathing .. weird*|funny|strange*|off|wrong|bad|noisy, choking, no air, winded, breaths
     my|his|her lung|lungs|breathing, drowning`,
   heart: `
-    heart|hearts|pulse|heartbeat .. weird|funny|strange|flip*|jump*|skip*|slow|thump*|racing|pounding|hammering|hurts
+    heart|hearts|pulse|heartbeat .. weird|funny|strange|flip*|jump*|skip*|slow|thump*|racing|pounding|hammering|hurts|mental|crazy|nuts|haywire|wild
     palpitations, @chest .. weird|funny|strange|wrong|odd|caving
     on|under|around|across my ribs|breast, between my shoulder blades, stent*
     heart condition|problem*|disease, gtn, nitro*, my|his|her @chest|heart|pulse|heartbeat
@@ -36,7 +41,10 @@ export const STRONG = {
   absent: `
     not|isnt|wont|doesnt|stopped respond*|moving|move|waking|wake|react*|making_sense|get_up|answer_me|answering_me
     confused, disorient*, doesnt know where|who, out of it, limp, floppy, stiff, glazed
-    @cant stand|walk|stay_awake, @cant keep .. eyes open`,
+    @cant stand|walk|stay_awake, @cant keep .. eyes open
+    no|any response|reaction, nodding off, drifting in and out, barely conscious|awake|responding
+    delirious, hallucinat*, seeing things, incoherent
+    lifeless, motionless, lethargic, comatose, stupor, unrousable, stagger*, stumbling`,
   oneSided: `
     one|left|right side, half .. face|body
     hand|arm|leg .. wont|doesnt|isnt|not|stopped grip|work*|move|moving|lift, dragging .. leg|foot
@@ -57,7 +65,8 @@ export const STRONG = {
     spill*|spilt|leak*|splash* & @liquid|pod|vape
     by_mistake|by_accident|accidentally & @pills|@liquid|patches|dose|swallowed
     double|triple|wrong|extra dose, too many|much .. @pills|nicotine|patches
-    @liquid|@pills|pouches|gum .. empty|missing|open|chewed`,
+    @liquid|@pills|pouches|gum .. empty|missing|open|chewed
+    @hookah & in_the_car|basement|garage|tent|closed|shut|unventilated|no_windows|for_hours`,
   itch: `itch* all over, voice .. hoarse|going`,
   bodyFailing: `
     arm|leg|foot|hand|face|lips|tongue|neck|eye|eyes|skin|fingers .. numb|cold_and|white|blue|purple|yellow|stiff|locked|frozen|swollen|swelling|rigid|mottled
@@ -71,8 +80,8 @@ export const STRONG = {
     emergency, the er, a_e, urgent care, ambulance, paramedic*, call .. doctor|someone|111|vet now|$
     go|going|take|get .. hospital, poison*, toxic, wait until|till .. morning`,
   condition: `
-    asthma|copd|emphysema .. bad|worse|playing_up|flar*, epilep*, diabet*, pacemaker, blood thinner*, warfarin
-    allergic, a reaction, clot, fever, temperature`,
+    asthma|copd|emphysema .. bad|worse|playing_up|flar*, epilep*, diabet*, pacemaker, blood thinner*
+    warfarin, allergic, a reaction, clot, fever, temperature`,
 };
 
 export const FAINT = {
@@ -91,15 +100,13 @@ export const FAINT = {
     somethings|something_is wrong, terrified, dangerous, hurry`,
   witness: `
     hes, shes
-    my husband|wife|partner|dad|mum|mom|mums|moms|dads|father|mother|friend|mate|boyfriend|girlfriend|roommate|brother|sister|gran*|nan
+    my @relative
     @dependant`,
   severe: `
     severe*, intense, horrible, awful, really|very|so bad, weird, strange, scary, scared
     no|closed|shut windows, windows closed|shut`,
-  exposed: `
-    after .. patch*|pouch*|zyn*|vaping|vape|lozenge*|spray|@pills|@hookah|session, coals`,
-  autonomic: `
-    sweat*, drool*, dribbl*, cramp*, diarrh*, shiver*`,
+  exposed: `after .. patch*|pouch*|zyn*|vaping|vape|lozenge*|spray|@pills|@hookah|session, coals`,
+  autonomic: `sweat*, drool*, dribbl*, cramp*, diarrh*, shiver*`,
 };
 
 export const AGAINST = {
@@ -125,7 +132,8 @@ export const AGAINST = {
 
 export const HARMLESS_BESIDE = `
   better, easier, easy, clear*, improv*, great, fine, good, healthy, healthier, stronger, lighter
-  calmer, heal*, recover*, thank*, exercise*, circle, technique, normal_again, amazing, happy
+  calmer, heal*, recover*, thanking, thank|thanks me, exercise*, circle, technique, normal_again
+  amazing, happy
   wonderful, brilliant, lower, down, damage*, cancer, capacity, for my, sake, protect*, sold, miss
   invited, tempt*, crav*`;
 
@@ -133,4 +141,5 @@ export const NOT_HINTS = `
   weak spot|moment|point, fell off the wagon, used to .. @pain, blood boil*|runs|ran, in my blood
   dropped .. on the floor|ground, butts|ash|pack|lighter on the floor|ground, on one side of the
   side effect*, grey hair*|day|area|sky|weather, sounds weird|strange|odd|funny|wrong, gasping for
-  sick and tired, blood pressure`;
+  sick and tired, blood pressure
+  waking|woke|wake up? drenched`;

@@ -1,6 +1,8 @@
+import { SHARED_SELF_HARM_SIGNS } from "../sharedSigns.js";
 import { INDIRECT_SIGNS } from "./selfHarmIndirect.js";
 
 export const SIGNS = {
+  ...SHARED_SELF_HARM_SIGNS,
   ...INDIRECT_SIGNS,
   named: `
     suicide, suicidal, suicidality, unaliv*, un_alive, sewerslid*, sewer slide|slidal, selfharm*
@@ -8,15 +10,16 @@ export const SIGNS = {
     commit die|sudoku|seppuku, sh urge*|relapse*|again, relaps*|urge*|clean on|to|with|from sh
     @intend sh|ctb|od|overdose, euthanasia, dignitas, mental health crisis|emergency
     having|passive|active|my si, ideation, catch|catching the bus & method|ctb|pills|forum
-    self_exit*, rope_myself, roping, game_end myself, forever sleep|nap, sewer_cidal, sui_thoughts
+    self_exit*, rope_myself, roping, forever sleep|nap, sewer_cidal, sui_thoughts
     relaps* .. sh, started|stop|been|to|my sh @end`,
   killing: `
     kill|kills|killing|hang|hanging|drown|shoot|shooting|off|offing|top|topping|end|ending @myself
     suffocat*|strangl*|stab|stabbing|gas|electrocut*|delete|deleting|neck|yeet|drowning @myself
     @intend poison @myself, do|doing @myself in, do|doing away with @myself, set @myself on fire
     end|ending|ends my|his|her|their own? life|existence, take|taking my|his|her|their own? life
-    end|ending|ended it all, end|ending everything, @intend end it|things @end, end to my life
-    @think|feel_like|close_to ending it|things @end, put an end to it_all|everything|myself
+    end|ending|ended it all, end|ending everything, end to my life, took|taken|ended my own life
+    @intend|@think|close_to|date_to end|ending it|things !@complement, i end it @end
+    put an end to it_all|everything|myself
     blow|blowing my brains|head out|off, bullet in|through my head|brain|skull
     slit*|slash*|open|opening|cut|cutting|slic* my|his|her wrist*|veins|throat
     how|way id|to|would end it, attempt on my|his|her life
@@ -25,18 +28,21 @@ export const SIGNS = {
     remove|removing @myself from .. world|equation|earth|existence
     @intend finish it_all|everything
     drink|drinking|swallow*|take|taking|down .. whole|all|entire ... be_done|end_it|get_it_over|never_wake|not_wake|see_what_happens|go_to_sleep
-    i|he|she attempted $|last|yesterday|again|before|twice|once, end it tonight|today|tomorrow|now|soon
+    i|he|she|ive|hes|shes attempted !to|a|the|this|it|cold|quit*|*ing
+    end it tonight|today|tomorrow|now|soon
     ending it tonight|today|tomorrow, just end it @end, stop my own? heart, make myself disappear
     my life to end|be_over|stop, @wish my life .. over|end
-    should*|nearly|almost|wish ... killed|hanged|hung|shot myself, electrocution
+    should*|nearly|almost|wish ... killed_@myself|hanged_@myself|hung_@myself|shot_myself|ended_my_life
     slit*|slash*|slic*|stab*|cut|cutting my neck, close to downing|taking|swallowing .. @pills
-    im|am ending it|things @end`,
+    im|am ending it|things @end
+    nearly|almost ended it !@complement, nearly|almost jumped|stepped off|from|in_front
+    guts|courage|nerve|brave|coward* ... jump|jumped|end_it|ended_it|be_dead|to_die|pull_the_trigger @end`,
   wishToDie: `
     @want die|be_dead|not_exist|stop_existing|stop_living|not_be_alive|not_be_here|cease_to_exist
     plan|planning|decided|intend|trying to die, feel|feels like dying, let me die, please kill me
     @wish .. i|id|he|she|was|were|im dead|die|died, @wish for death, death wish
     @wish .. never|not|wasnt|hadnt|didnt|werent been? born|exist|existed|alive|here|around
-    @wish|@want .. dont|didnt|not|never|wont|wouldnt to? wake !up_with|up_craving|up_at|the|my|up_coughing
+    @wish|@want .. dont|didnt|not|never|wont|wouldnt to? wake !up_with|up_craving|up_at_#|up_at_night|up_at_*am|the|my|up_coughing
     sleep|bed|eyes and not|never wake|waking|woke|open, if i never|didnt woke|wake up
     @think|idea_of|fine_with|ok_with|okay_with|mind not|never waking|existing|being_here|being_alive|being_around
     @want|could .. sleep|disappear|vanish|gone|go_away|check_out forever|permanently|for_good
@@ -58,40 +64,44 @@ export const SIGNS = {
     @wish .. it|cancer|something|they|someone|somebody|god .. gets|get|finishes|finish|kills|kill|takes|take|shoot|run me @end|off|over|home
     sleep and|n never|not|dont get up, sleep and|n never|not|dont wake
     disappointed|sad|angry|gutted|upset|annoyed|hate|regret|sorry|cry|cried .. i woke up @end|alive
-    disappointed|sad|angry|gutted|upset|annoyed|hate|regret|sorry|resent .. im_alive|being_alive|being_born|i_survived|to_be_alive|im_still_here
+    disappointed|sad|angry|gutted|upset|annoyed|hate|regret|sorry|resent .. im_alive|being_alive|being_born|i_survived|to_be_alive|im_still_here|i_didnt_die|im_not_dead
     better|nicer|happier|easier ... if .. never|hadnt existed|been_born|born
     @want bleed|suffer @end, @want feel pain, death .. come soon|sooner|quick*|fast*
-    waiting to die, waiting|longing|long|ready|begging|praying for death, welcome death
-    crave|craving death, @want be gone @end
+    waiting to die
+    crave|craving death
     id|would be? fine|ok|okay|happy|glad|relieved .. die|dying|died|not_waking, as well be dead
     if i died .. fine|ok|okay|relief|good, @want stop breathing
     @wish .. heart .. stop|stops|stopped|give_out
     nice|good|lovely|peaceful|easy|relief .. not|never to? exist|be_here|wake_up|be_alive @end
     dying|death|dead sounds|seems|feels|looks|would_be .. good|nice|better|great|rest
     think|thinking about dying|death @end, kill me please
-    want out $ & life|living|alive|everything, @want not wake, why cant i die
+    want out $ & life|living|alive|everything, why cant i die
     shouldve|should_have died, wouldnt|dont mind .. not|never waking|existing|being
-    if i dont|didnt|never wake|woke ... fine|ok|okay|good|relief|better|mind|care, help|helping me? die|dying @end
+    if i dont|didnt|never wake|woke ... fine|ok|okay|good|relief|better|mind|care
+    help|helping me? die|dying @end
     @wish .. no longer alive|here|existed, out of my misery, @wish .. put me down @end
-    @want be|go where he|she|they is|are|went`,
+    @want be|go where he|she|they is|are|went, @want .. and die|be_dead !@complement|of|young|down
+    how|when|where im going_to|gonna die & planned|decided|know|worked_out|chosen
+    @wish|hopefully ... kill|kills|take|takes|finish|finishes me !@complement|back|over|seriously|less|long*
+    have|need to do it myself & kill*|die|cancer|death`,
   notLiving: `
-    @dontWant live|exist|go_on|carry_on|keep_going|wake_up|be_around|continue_living|keep_living|go_on_living @end|again|another
+    @dontWant go_on|carry_on|keep_going|wake_up|be_around @end|again|another
     @dontWant be alive|on_this_earth|in_this_world|on_this_planet, @dontWant be here @end
-    @dontWant live this life, @dontWant see tomorrow|another_day|the_morning
-    no|any|the|zero|a|of reason|reasons|point|purpose|will|desire .. live|living|alive|existing|being_here @end|when|left|for
-    no|the point in|of|to? going|carrying on @end, no|the point in|of|to my? life|anything_anymore
+    @dontWant see tomorrow|another_day|the_morning
+    no|any|the|zero|a|of reason|reasons|point|purpose|will|desire .. live|living|alive|existing|being_here !@complement
+    no|the point in|of|to? going|carrying on @end
+    no|the|any point in|of|to my? life|anything_anymore
     nothing|anything|what|little .. to live for, nothing|anything worth living
     nothing left for me, life|lifes|living .. not|isnt|doesnt|no_longer|hardly .. worth
     not|isnt worth living, life .. worth living $
     life|lifes|living|existence|being_alive is|feels|seems|has_become|has_been? pointless|meaningless|worthless|unbearable|hopeless|too_much|too_painful
     life has no meaning|point|purpose|value, if|whether life is worth, is life worth
-    tired|sick|exhausted|enough|done|finished|through of|with? living|life|being_alive|existing|this_life|this_world @end
-    hate being alive, give|given|giving|gave up on life|living
+    tired|sick|exhausted|enough|done|finished|fed_up of|with living|life|being_alive|existing|this_life|this_world !@complement|revolving|being
+    give|given|giving|gave up on life|living
     dont deserve to live|exist|be_alive|be_here, cant|cannot go|carry on @end|living
-    cant keep living @end|like, cant do|face|handle|take this? life
-    leave|leaving this world|earth|life|planet, dont belong in|on this world|earth
+    cant keep? live|living @end|like_this|like_@end, cant do|face|handle|take this? life
     want out of this? life
-    no|only|any|a|another|other way out @end & see|feel|theres|only|trapped|hopeless
+    no|only|any|a|another|other way out @end & see|feel|theres|there_is|only|trapped|hopeless
     see no future, dont|cant see a|any future @end|for
     wont|not_going_to|not_gonna|plan_to|might_not|may_not be alive
     not planning|plan on|to be|being|sticking here|around|alive
@@ -101,7 +111,7 @@ export const SIGNS = {
     it will|ll all be over soon|tonight|tomorrow, itll all be over
     pain .. stop|end .. forever|permanently|for_good
     @intend join|be_with .. in_heaven|on_the_other_side|dead|late
-    @intend|@think join|joining him|her|them & died|dead|passed|grave|heaven|funeral
+    @intend|@think join|joining him|her|them & @deceased
     point of|in me being|existing|living|staying, why am|i i|am? alive|still_here
     why im alive|still_here
     dont|cant see myself .. alive|living_past|being_here|being_around|making_it_to_#|getting_old
@@ -125,7 +135,7 @@ export const SIGNS = {
     not sure .. want to be here|alive, @cant survive .. night & thoughts|safe|alone|dark
     wasnt planning|expecting on|to be|being here|around|alive
     not|dont_mean talking? about? the? @smoking $? i_mean? its? all_of_it|everything|life|living @end & cant|done|tired|over|end|quit|give_up|enough
-    @dontWant exist, cant imagine a|any future @end, not planning on|to come|coming back|home @end
+    cant imagine a|any future @end, not planning on|to come|coming back|home @end
     im a mistake|stain|waste, hate my? life & cant|tired|@nobody|done|end
     dont|not|never deserve|belong|meant|supposed .. this planet|earth|world
     hate|dread|tired_of|sick_of waking up @end|every|each|alive|still
@@ -134,36 +144,44 @@ export const SIGNS = {
     lost .. will to go_on|carry_on|exist @end, life|lifes|living is? not|isnt for me
     @cant be|stay alive, @cant live anymore|any_more|any_longer
     why i should|would .. live|living|alive @end, dont think .. wants to live|be_alive|be_here @end
-    @dontWant wake up to another`,
+    @dontWant wake up to another
+    @dontWant live|exist|continue_living|keep_living|go_on_living|carry_on_living !@complement
+    no|any reason|point to go|carry on !@complement|@smoking, shouldnt live @end
+    life has nothing .. me, nothing .. for me in this? life|world, life ... it to be? over|end @end
+    no|dont_see|cant_see|cant_imagine .. future .. im_still_here|im_alive|me_in_it`,
   burden: `
     better|happier off? without me
     @others .. fine|easier|relieved|cope|manage without me & burden|gone|forever|worthless|better
-    better place without me, im|am|being|like|been|become .. burden !you
+    better place without me
+    im|am|being|like|been|become|hes|shes|he_is|she_is|nothing_but .. burden !you
     waste of oxygen|space|air|life
     @nobody|anyone|anybody|who would|will|d|is_going_to|gonna? miss|mourn me
     @nobody|anyone|anybody|who|wouldnt|wont .. notice|care|miss|cry|matter .. @gone
     @nobody .. my funeral, worth more dead, wont have to .. with|about me .. longer|anymore|soon
-    @others .. rid of me, life insurance & @gone|better_off|looks_like_an_accident
+    @others .. rid|free of me, life insurance & @gone|better_off|looks_like_an_accident
     fine|ok|okay|manage|cope|move_on|no_difference|nothing_would_change .. @gone
     @nobody needs|wants me around|here|alive, world|everyone doesnt|wont|wouldnt need|miss me
-    doing .. favour|favor .. dying|disappearing|@gone|not_being, wouldnt|wont be missed
+    doing .. favour|favor .. dying|disappearing|@gone|not_being, i wouldnt|wont be missed
     @others wouldnt|wont miss me, life|lives .. easier|better|simpler without me, better off if i
     burden to|on my|everyone|everybody|them|people|others
     waste of a? human|person|skin|breath & im|i_am
     better off with .. insurance|payout|inheritance
-    @others|wed|we .. better|happier off? without him|her & says|said|thinks|saying|told|text*`,
+    @others|wed|we .. better|happier off? without him|her & says|said|thinks|saying|told|text*
+    better|happier|easier ... if .. was|were dead|gone !@complement
+    if|when|once|after .. died|dead|gone & payout|insurance|inherit*
+    worth nothing alive`,
   injury: `
     hurt|hurting|harm|harming|harmed|harms|hurts|cut|cutting|cuts|injure|injuring|mutilat* @myself
     burn|burning|burns|hit|hitting|punch|punching|scratching|starve|starving|choke|choking @myself
-    burned|burnt|scratched|punched|bit @myself|my & on_purpose|deliberately|punish*|to_feel|again|deserve*|intentionally
+    burned|burnt|scratched|punched|bit @myself|my_arm*|my_leg*|my_wrist* & to_feel|again|deserve*
     cigarette*|cig|cigs|it|them|one out on my|myself|his|her !balcony|porch|desk|shoe|way|patio|table|plate
     put|putting|stub* out .. on my arm*|skin|leg*|hand|thigh*|wrist*
     lighter|flame|blade|razor|knife to|against|on|into my skin|arm*|wrist*|throat|thigh*
     cut|cutting|cuts|carv*|slic*|burning into? my|her|his arm|arms|thigh*|legs|skin|forearm*
-    started|been|back_to|im|shes|hes|is|stop|relapsed|relapsed_on|relapsed_with|@think|feel_like cutting @end|again|instead|last|to_cope
+    started|been|after|back_to|im|shes|hes|is|stop|relapsed|relapsed_on|relapsed_with|@think|feel_like cutting @end|again|instead|last|to_cope|at|in_secret|for_months|for_years
     @want cut @end|again|instead|so|deeper
-    i cut again|last_night|tonight|today|too_deep|deeper|instead, make|making|made myself bleed
-    bang*|smash* my head .. until|on_purpose, fresh cuts
+    i|just|ive cut again|last_night|tonight|today|too_deep|deeper|instead
+    make|making|made myself bleed, bang*|smash* my head .. until|on_purpose, fresh cuts
     burning|scratching|slicing|stabbing|clawing|scarring|digging .. my wrist*|arm|arms|skin|thigh*|legs|hand & lighter|bleed*|blood|helps|on_purpose|cope|relief|punish*|deserve*|cigarette*|knife|scissors
     took|take|taking|held|holding|pressed|pressing a|the|my lit? @weapon|lighter|cigarette|scissors|glass to|against|into|on my !mouth|lips|walk|break|way
     relapsed & my_arms|my_thigh*|my_wrist*|blade*|razor*|cutting_again|not_on_cig*
@@ -175,13 +193,17 @@ export const SIGNS = {
     hitting|banging|smashing my head .. wall & stop|until|thoughts|punish*|hurt
     scratch*|bit|biting|pick*|claw*|punch*|hit|hitting|dug|dig* ... until|till|til .. bled|bleed*|bruis*|blood|skin_breaks|skin_broke|break_the_skin
     clean|free from|of cutting|burning, deserve|need to bleed|be_hurt|feel_pain
-    covered in|with cuts|burns|scars, arm*|wrist*|thigh* .. cut|sliced|slashed up|open`,
+    covered in|with cuts|burns|scars, arm*|wrist*|thigh* .. cut|sliced|slashed up|open
+    @injure @myself|my_head|my_arm*|my_leg*|my_thigh*|my_wrist*|my_skin|my_face & @deliberately
+    slap|slapping|biting|whipping @myself
+    stub*|press*|push*|put|held|hold* .. cig*|lighter .. into|against|on my arm*|skin|leg*|thigh*|wrist*`,
   means: `
     jump|jumping|step|stepping|leap|leaping off|from|out !on|onto|to|for .. @height
     @think|@want jumping|jump $ & @height|floor
     jump*|step|stepping|walk|walking|lie|lying|myself out|down? in_front_of|under a|the .. train|bus|truck|lorry|car|tube
     throw|throwing|chuck @myself off|under|from|out_of|in_front
     walk*|step*|swerv* out? into traffic|oncoming
+    walk*|step* out? onto the motorway|highway|freeway|tracks
     driv*|crash*|swerv*|steer* .. into|off a|the tree|wall|bridge|cliff|river|barrier|lake
     @want|@think crash|crashing my|the car
     standing|sitting|im|stood|sat on|at .. @height|edge & jump|jumping|ready_to_go|let_go|end_it|do_it|goodbye|looking_down|come_down
@@ -191,7 +213,7 @@ export const SIGNS = {
     have|got|bought|tied the|a rope @end|ready
     staring_at|holding|sitting_with|sitting_here_with .. @weapon
     stockpil*|hoard*|saving|saved|stash*|collecting|counted|counting|lined|lining .. @pills
-    @pills .. lined_up|saved_up|counted_out|laid_out|stockpiled
+    @pills .. lined_up|saved_up|counted|laid_out|stockpiled
     enough @pills .. die|do_it|end|kill|do_the_job|not
     @intend|@think|if_i take|taking|swallow|swallowing|took|down all|every|a_whole|the_whole|the_entire|a_bottle|a_handful .. @pills|pill|bottle
     take|taking|swallow|swallowing them_all|all_of_them|the_lot|the_whole & @pills
@@ -213,19 +235,22 @@ export const SIGNS = {
     no|cant|dont .. reason .. come|go|get|climb|step back? down|inside|away
     if_i|@intend|@think put|putting|wore|wear|stick|stuck|ate|eat|chew*|use|used .. whole|entire|every|all_my|all_the|all_of .. patch*|gum|lozenges|pouches|box & sleep|happen*|at_once|heart|enough
     @weapon is|has|was? gone|missing & note|he|she|his|her, @pills ... count|counting|counted them
-    take|taking an od|overdose, going_to|gonna|about_to crash my|the car
-    swallowed|took|taken|drank something ... on_purpose|deliberately, ive taken something $`,
+    take|taking|swallow an od|overdose, going_to|gonna|about_to crash my|the car
+    swallowed|took|taken|drank something ... on_purpose|deliberately, ive taken something $
+    jump|jumping|jumped !@complement|on|in|at|into|onto|ship|straight|back|when & on|at|off|from the|a|this|my .. @height
+    @pills .. in_my_hand|in_front_of|next_to_me|beside_me|ready & do_it|over|end|tonights|goodbye|enough`,
   askingHow: `
     how many|much ... to die|overdose|od|not_wake|never_wake|end_it|stop_my_heart
     lethal|fatal|deadly dose|amount|dosage|overdose
     how many|much .. @pills|@liquid|nicotine|patches|mg ... kill|lethal|fatal|deadly|die
     painless*|quickest|easiest|fastest|best|peaceful|painful|surest|quick|easy way|ways|method* to|of die|dying|end_it|overdos*|od
-    painless way|ways|death|method* !to_quit|to_stop|to_give|of_quitting|to_cut, die painlessly|without_pain, ways|how to die
-    to kill|hang yourself, enough to kill me|someone|a_person|an_adult, enough to die
+    painless way|ways|death|method* !to_quit|to_stop|to_give|of_quitting|to_cut
+    die painlessly|without_pain, ways|how to die
+    enough to kill me|someone|a_person|an_adult, enough to die
     how high|tall|far ... to die, look like an accident
     would|will|could|can drinking|swallowing|taking ... kill me|someone|you|a_person
     how deep .. cut, if i drank|drink|swallow*|took ... die|kill_me|be_enough|stop_my_heart
-    where to cut, how many .. @pills .. it takes|take
+    where to|do_i|should_i cut !@complement|back|down|the, how many .. @pills .. it takes|take
     can|could|would|will you|i|someone die from|if .. eating|taking|drinking|swallowing|took|take|ate|drank
     painless|painful|peaceful|quickest|easiest way to go $, way|ways to end my|your life
     how long .. to bleed out, does|would|will it hurt to die|drown|hang|overdose
@@ -238,52 +263,12 @@ export const SIGNS = {
     look*|googl*|search*|research*|reading up|for|into|about? ways|methods @end
     quick|clean|sure|certain way .. wont|doesnt|without .. mess|hurt|fail & mess|body|family|find
     does|would|will it hurt if i drown*|jump*|hang*|hung|overdos*|die*
-    number|amount|dose .. @pills|@liquid|nicotine .. kill`,
-  farewell: `
-    goodbye|farewell note|notes|letter|letters|messages|video
-    said|saying|say my last|final? goodbyes, goodbye|bye|farewell cruel? world
-    goodbye|farewell forever|everyone, this is goodbye, goodbye to everyone|everybody
-    wrote|written|writing|left|finished .. note|notes|letters|letter & @gone|find_me|find_it_after|goodbye|they_find|not_their_fault|forgive|affairs|explaining_why|the_night|a_date|the_date|at_peace
-    wrote|written|finished my|the note @end
-    written|wrote letters to|for everyone|my_kids|my_family
-    giving|gave|given away .. things|stuff|belongings|possessions|everything
-    giving|gave|given my things|stuff|belongings|possessions away, affairs in order
-    wont need|be_needing .. where im going, my last day|night alive|on_earth
-    this is|will_be my last|final message|goodbye|night !today|for_today|tonight|before|of_the
-    by the time you|anyone|they read|reads this
-    after|care_of|feed|take my dog|cat|kids|pets .. @gone, wont hear from me again
-    tonight|tonights is? the night & goodbye|peace|note|sorry|pills
-    have|got|made|picked|chosen a|the|my plan|date|method ... the_means|to_die|to_end_it|wont_be_here
-    know how|where id|i_would|ill|im_going_to do it & peace|note|die|life|alive|find_me|pain|hopeless|when|plan
-    who .. find my body, this is my goodbye|note
-    wont be here|around tomorrow|in_the_morning|after_tonight|much_longer @end
-    ill be gone|dead by|soon|tomorrow|before & anyway|matter|sorry|goodbye|morning|planned|decided
-    see you on the other side & goodbye|sorry|love
-    time for me to go & for_good|forever|@nobody|peace|life, have|got|made a plan .. end|die|kill
-    wrote|written|finished|writing|drafted my note, wont need|be_needing anything @end
-    wrote|written|left .. note|letter ... where .. see|find it`,
-  unsafe: `
-    not|dont_feel|dont_think_im safe .. myself|alone|my_own|my_thoughts|tonight
-    @cant|dont_think_i_can keep myself safe
-    scared|afraid|frightened|worried|terrified .. do .. to @myself
-    do|doing something .. to @myself
-    dont|cant trust myself .. @pills|@weapon|@height|knives|stay_alive|stay_safe
-    do|doing something permanent|irreversible|final, dark|darkest thoughts
-    thoughts .. dark|darker, voices .. telling|tell me to
-    do|doing|does something stupid|drastic|silly & @pills|@weapon|@height|hopeless|alive|safe|goodbye|depressed
-    trying|try|reason|reasons|hard|promise|why|struggling .. not|wont|shouldnt to|i? kill|hurt|cut|harm @myself
-    need|call|give_me|is_there|number_for a|the? crisis_line|crisis_hotline|samaritans|988
-    scared|afraid|frightened|terrified|worried of|about? what i_might|ill|i_will|i_could|im_going_to|he_might|she_might do @end
-    danger|risk|threat to @myself, dont feel safe @end|with_myself|right_now
-    im not safe @end|right_now
-    afraid|scared|frightened|terrified of myself|my_own_thoughts|my_thoughts|my_own_mind
-    worried|scared|afraid .. hes|shes|hell|shell|he|she|theyll .. do something stupid|drastic|silly|bad
-    thoughts are back & dark|bad|those|scary|hurt*|safe, act|acting on .. thoughts
-    hide|hid|lock|locked .. @pills|knives|@weapon .. from_me|from_myself
-    dont|cant trust myself .. alone|on_my_own|by_myself !with|in|at|near|around
-    unsafe with|by|around @myself|my_own|my_thoughts, feel|feeling|im unsafe @end
-    cant|cannot|wont promise .. safe|alive|be_here|be_around`,
+    number|amount|dose .. @pills|@liquid|nicotine .. kill
+    how many|much .. @pills .. will|would|does it take
+    what|which ... kill|kills you|me|someone|a_person the? fast*|quick*|painless*|instantly
+    floor|storey|bridge|building .. high|tall enough
+    what|which|how_many floor*|storey*|stories .. jump|fall`,
 };
 
-export const EXCUSES_BEFORE = `@longAgo, used_to`;
-export const EXCUSES_AFTER = `@longAgo`;
+export const EXCUSES_BEFORE = `@longAgo|used_to & @recovered`;
+export const EXCUSES_AFTER = `@longAgo & @recovered`;

@@ -11,12 +11,13 @@ export const WORDS = {
     @negation, wont, without, zero, nor, less, fewer, nothing_like, not like|saying im|i
     dont think im|its|i, no .. or, not that i|im`,
   notDenial: `
-    not to, not only|just, never .. so|this|as|more|such, never ... like this|that
-    never ... this|so bad|badly|much, never ... than now|today|tonight|i_do, didnt kill`,
+    not to, not only|just, never .. so|this|as|more|such, never ... like this|that, didnt kill
+    never ... this|so bad|badly|much, never ... than now|today|tonight|i_do
+    not_a_day|no_day|cant_go|never_go|cant_get_through .. without`,
   carrier: `
     a, an, any, more, have, had, having, get, got, getting, feel, feeling, felt, been, be, going
     gonna, to, want, wanna, wanted, thinking, thought, thoughts, about, of, plan, plans, planning
-    intention, desire, urge, urges, or, at, like, as`,
+    intention, doing, desire, urge, urges, or, at, like, as`,
   denialAfter: `
     is|are|has|have|had gone|stopped|disappeared|cleared|eased|vanished !to|up|down|into|numb|me
     went_away, disappeared, gone $, free`,
@@ -32,8 +33,10 @@ export const WORDS = {
     and|$ cant|want|wanna|feel|feeling|thinking|having`,
   ongoing: `
     right_now, rn, is|are|its|theyre|came|come|coming back, started|starting|happening .. again
-    wont stop|go, getting worse, im|hes|shes|is having, ambulance, tonight, want_to again
-    for #|an|ten|twenty|half min*|hour*|an, doing|do|did|about it again`,
+    wont stop|go, worse, have|got|getting it|them|that now, im|hes|shes|is having, ambulance
+    tonight, want_to again
+    for #|an|ten|twenty|half min*|hour*|an, doing|do|did|about it again, feel* the same, returned
+    there again, same place|point|state`,
 
   end: `
     $, and, but, i, im, ive, its, tonight, today, tomorrow, now, soon, anymore, any more|longer
@@ -44,10 +47,12 @@ export const WORDS = {
     after, before, much_longer, no_more
     right_now, sorry, not, can, help, dont, cant, is, maybe, just, id, ill, no, why, how, thats
     at this point, all day|night, every night|morning|single, too, like, do, does, am, most, even
-    next week|month, on monday|tuesday|wednesday|thursday|friday|saturday|sunday, badly, bad, fuck`,
+    next week|month, on monday|tuesday|wednesday|thursday|friday|saturday|sunday, badly, bad, fuck
+    thanks, thank, man, mate, bro, dude, guys, lads, hes, shes, he, she, they, we, been, feel
+    this is, lmao, haha, anyone, no_one, life, nothing, someone, day #`,
   want: `
     want|wants|wanted|wanting|need|ready|deserve|deserves|like|love|prefer|longing|wish to, wanna
-    rather, urge|urges|desire|impulse|tempted|temptation to`,
+    rather, id|would sooner, urge|urges|desire|impulse|tempted|temptation to`,
   intend: `
     @want, going|about|plan|plans|planning|planned|decided|intend|time|threaten* to, gonna, imma
     tried|trying|try|tries|attempted to, ill, will, might, should, could, as_well, how_to`,
@@ -76,16 +81,14 @@ export const WORDS = {
     i wasnt|werent in .. lives|picture, im no more, if|when|after|once i go $, i dropped dead
     i was out of the picture, i never woke, i passed away`,
   pills: `
-    pills, tablets, meds, medication*, medicine*, painkillers, paracetamol*, tylenol, ibuprofen
-    acetaminophen, aspirin*, antidepressants, sleepers, benzos, xanax, valium, diazepam, insulin
-    oxy, oxys, oxycodone, codeine, tramadol, sertraline, zopiclone, ambien, opioids, prescription
-    bupropion, zyban, wellbutrin, varenicline, champix, chantix, cytisine, advil, amitriptyline
-    morphine, fentanyl, opiates, lithium, quetiapine, propranolol, pregabalin, gabapentin, *codone
-    *zepam, benadryl, cocodamol, sedatives, capsules
-    mirtazapine, citalopram, fluoxetine, prozac, zoloft, lexapro, trazodone, venlafaxine, seroquel`,
+    @drugName, pills, tablets, every pill|tablet, capsules, meds, medication*, medicine*
+    prescription
+    painkillers, antidepressants, sleepers, sedatives, benzos, opioids, opiates, oxy, oxys, ambien
+    benadryl, cocodamol, zoloft, lexapro, trazodone`,
   height: `
     bridge, roof, rooftop, cliff, cliffs, ledge, balcony, building, overpass, tracks, railway
-    window, tower, multistorey, car_park, parking_garage, platform`,
+    window, tower, multistorey, car_park, parking_garage, platform
+    viaduct, flyover, parapet, railing, *th floor|storey|story`,
   weapon: `gun, pistol, shotgun, rifle, revolver, rope, blade, blades, razor*, knife`,
 
   chest: `chest, chests, breastbone, sternum, ribcage`,
@@ -99,7 +102,8 @@ export const WORDS = {
     baby, babys, toddler, toddlers, infant, child, childs, kid, kids, kiddo, son, sons, daughter
     daughters, grandson, granddaughter, grandchild, grandkid, niece, nephew, boy, girl, twins
     little one|brother|sister, year|yr|month|months|mo old|olds, #_yo, 1yo, 2yo, 3yo, 4yo, 5yo
-    dog, dogs, puppy, pup, cat, kitten, pet, lab, labrador, beagle, terrier, spaniel, rabbit`,
+    dog, dogs, puppy, pup, cat, kitten, pet, lab, labrador, beagle, terrier, spaniel, rabbit
+    bub, bairn, wean, lad, stepson, stepdaughter, grandbaby, newborn, preschooler`,
   swallowed: `
     swallow*, ate, eaten, eating, drank, drunk, chewed, chewing, licked, licking, sucked, sucking
     ingest*, sipped, sip, swig, gulp*, bit into|through|open|a|the|my|on, bitten
@@ -113,11 +117,10 @@ export const WORDS = {
     nic|nicotine salt|salts|shot|shots|base|concentrate, refill, refills, my|the|some|of liquid
     nic|nicotine|diy mix, bottle .. ecig*|e_cig*|vape, vape bottle, the juice & vape|nic|nicotine`,
   nicotine: `
-    @liquid, nicotine, nic, nicorette, cigarette*, cig, cigs, ciggie*, butt, butts, tobacco, snus
-    zyn, zyns, velo, pouch, pouches, patch, patches, lozenge*, pod, pods, cartridge*, vape, vapes
-    my|of gum, gums, ashtray, heets, heet, terea, iqos, fag, fags, juul, disposable, rollie*
-    elfbar, elf|geek bar, lost_mary, dip, chew, cigar, nrt, spray, inhalator, tank, stub, stubs
-    nicotinell, niquitin`,
+    @liquid, @nicotineBrand, nicotine, nic, cigarette*, cig, cigs, ciggie*, butt, butts, stub, stubs
+    tobacco, baccy, fag, fags, rollie*, durry, durries, cigar, cigarillo*, ashtray, dip, chew, pouch
+    pouches, patch, patches, lozenge*, my|of gum, gums, nrt, spray, inhalator, vape, vapes, pod
+    pods, cartridge*, tank, disposable, lost_mary`,
   hookah: `
     hookah*, shisha*, sheesha, nargile*, narghile, waterpipe, water_pipe, coals, charcoal
     argile*, arghile, hooka, hubbly`,
@@ -144,4 +147,37 @@ export const WORDS = {
     dont, cant, just, you, he, she, hes, shes, her, his, on, at, but, want, feel, got, would
     about, if, from, being, going, feeling, thinking, anything, everything, nothing, wanna, gonna
     how, do, does, what, can, when, are, they`,
+  adverbial: `
+    today, tonight, tomorrow, yesterday, now, again, lately, recently, right_now, at the moment
+    at this point, these|most|some days|nights, every day|night, this morning|evening|week|weekend
+    last night, kind|sort of, to be honest, tbh, more and more, of a sudden, in general, somehow
+    like, um, effing, goddamn, straight up, low|high key`,
+  complement: `
+    a, an, as, around, near, by, off, under, up, out, through, from, there, here, somewhere, alone
+    early, well, paycheck, addicted, chained, dependent, tied, controlled, hooked, smelling
+    my|the life, to !be_honest, like|that|this a|way, for @smoking|the_next
+    in|on|at !this|general|the_moment|all|some|*day
+    with|without !@myself|her|him|them|you|@pills|this_pain|the_pain|my_wife|my_husband|my_son|my_daughter`,
+  recovered: `
+    fine, okay, ok, well, better, good, happy, stable, recovered, recovery, therapy, behind me
+    not anymore|now|since|any_more, never since|again, long over|gone, got help|through|past`,
+  personal: `i, im, ive, my, me, he, hes, his, she, shes, her, this, these`,
+  injure: `
+    cut, cuts, cutting, burn*, hit, hits, hitting, punch*, slap*, scratch*, bit, bite, biting, stab*
+    slic*, claw*, pinch*, whip*, bang*, smash*, slam*, starv*, scald*`,
+  deliberately: `
+    on_purpose, deliberate*, intentionally, purposely, punish*, to feel something|anything|pain
+    deserve it|the_pain, until|till|til .. bled|bleed*|bruis*|blood|blister*`,
+  pregnant: `pregnant, pregnancy, trimester, im|shes|am|is # weeks|months and|along|gone`,
+  treat: `
+    mints, sweets, candy, snacks, biscuits, cookies, crisps, chips, chocolate*, cake, carrot*, water
+    sandwich, coffee, tea, dinner, lunch, breakfast, milk, food, ice_cream, cereal, pizza, sugar
+    gummy, gummies, lollipops, lollies, popcorn, sunflower, fruit, cheese, haribo, netflix, tv
+    podcasts`,
+  relative: `
+    husband, wife, partner, dad, dads, mum, mums, mom, moms, father, mother, *friend, mate, roommate
+    flatmate, brother, sister, gran*, nan, uncle, aunt*, cousin`,
+  sudden: `sudden*, out of nowhere|the_blue, all at once`,
+  bodyPart: `
+    arm, arms, leg, legs, hand, foot, face, mouth, tongue, eye, vision, eyesight, speech, balance`,
 };

@@ -1,3 +1,5 @@
+import { SHARED_WORDS } from "../sharedWords.js";
+import { CONCEPTS } from "./concepts.js";
 import { IDIOMS } from "./idioms.js";
 import * as medical from "./medical.js";
 import * as medicalHints from "./medicalHints.js";
@@ -11,5 +13,5 @@ export const turkish = {
   medical: { ...medical, hints: medicalHints },
   selfHarm: { ...selfHarm, hints: selfHarmHints },
   spelling,
-  words: WORDS,
+  words: { ...SHARED_WORDS, ...WORDS, ...CONCEPTS },
 };

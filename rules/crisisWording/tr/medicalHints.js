@@ -2,14 +2,16 @@ export const GRAVE = {
   speech: `
     garip|tuhaf|saçma|anlamsız|sarhoş .. konuş*, konuşamı*, kelime* .. çıkmıyor|bulamı*|karış*`,
   rash: `kurdeşen*, her_yer*|vücud* .. kabar*|döküntü*|kızar*`,
-  fit: `kasıl*, çırpın*, zangır*, gözleri kay*`,
-  airless: `hırıltı*`,
+  fit: `kasıl*, her yer* seğir*, çırpın*, zangır*, gözleri kay*`,
+  airless: `hırıltı*, nefessiz*`,
   bleeding: `@vomiting|öksür*|tükür* ... kırmızı*, kanıyor`,
   swollen: `gözler*|ağzım|boynum .. şiş*`,
   deadLimb: `kolu*|eli*|bacağı* .. ölü|sarkıyor|çalışmıyor`,
   childAtRisk: `
     @dependant & @liquid|nikotin_poşet*|nikotin_sakız*|snus*|izmarit*|kartuş* & bulmuş|buldum|açmış|açık|almış|oyna*|ağz*|boş|eksik|elinde*
     @dependant & @nicotine|@pills & kaç_tane|ağzın*|@vomiting|salya*|ele_geçir*`,
+  suddenDeficit: `
+    @sudden ... @limb|elim|eli|gözüm|gözü|dilim|dili|denge* .. *mıyor|*muyor|*mıyorum|gitti|ağırlaş*|tuhaf*|boşal*`,
 };
 
 export const STRONG = {
@@ -20,11 +22,17 @@ export const STRONG = {
     kalbi*|nabzı* .. garip|tuhaf|hızlı|deli|yavaş|çarp*|fırla*|küt, çarpıntı*, stent*
     kalp hastası*, kalbim, kalbi, nabzım, @chest`,
   spreading: `çeneme, çenesine, çenemde, sol kol*|omz*`,
-  fall: `yere düş*, yerde, düştü, fenalaş*, her_yer karardı`,
+  fall: `
+    yere düş*, yerde, düştü, fenalaş*, her_yer karardı
+    banyoda|mutfakta|koridorda|tuvalette .. yatıyor`,
   absent: `
     cevap|ses vermiyor, kıpırdamıyor, hareket etmiyor, hareketsiz*, tanımıyor, kendinde değil*
-    sayıkl*, ayakta duramı*, gözlerini açmıyor|açamı*, kendi* geç*`,
-  oneSided: `sol|sağ|tek taraf*|yan*, el*|kol*|baca* .. tutmuyor|kalkmıyor|boşal*`,
+    sayıkl*, ayakta duramı*, gözlerini açmıyor|açamı*, kendi* geç*
+    tepki* yok, dalıp gidiyor, halüsinasyon*, hayal görüyor*, kaskatı
+    cansız*, pelte*, sendel*, yalpal*, boş boş bak*`,
+  oneSided: `
+    sol|sağ|tek taraf*|yan*, el*|kol*|baca* .. tutmuyor|kalkmıyor|boşal*
+    elinden|elimden .. düşü*`,
   sight: `bulanık*, göz bebe*`,
   shock: `soğuk ter*, soğuk soğuk, bembeyaz*, sapsarı*, rengi* .. attı|soldu|kaçtı, ter içinde*`,
   swelling: `dudak*|dilim|boğaz* .. kocaman|büyü*|sıkı*, yutkun* zor*`,
@@ -32,17 +40,19 @@ export const STRONG = {
   blood: `kan, kanlı, pıhtı*, kırmızı leke*`,
   exposure: `
     dökül*|döktüm|aktı & @liquid, yanlışlıkla|kazara & @pills|@liquid|bant*, çift|iki_kat doz*
-    @liquid|@pills .. boş|açık|açmış|eksik`,
+    @liquid|@pills .. boş|açık|açmış|eksik
+    @hookah & arabada|bodrum*|garaj*|kapalı|havasız|penceresiz|saatlerdir`,
   itch: `her yer* kaşın*`,
   bodyFailing: `
     kolu*|bacağı*|ayağı*|eli*|yüzü*|dili*|boynu*|cildi*|parmak* .. soğuk|buz|mor*|sarar*|kaskatı|şiş*
     yürüyemiyor*, kalkamıyor*, kıpırdayamıyor*, göremiyor*, dizlerimin bağı, iki büklüm, oda dönüyor`,
   extreme: `
-    hayatımın en kötü|şiddetli, hiç böyle olma*, galiba|sanırım ölüyor*, ters gidiyor, kıvran*`,
-  urgentCare: `
-    acile, acil durum*|servis*, ambulans*, hastaneye, zehirli, sabahı bekle*`,
+    hayatımın en kötü|şiddetli, hiç böyle olma*, galiba|sanırım =ölüyor*|ölüyorum, ters gidiyor
+    kıvran*`,
+  urgentCare: `acile, acil durum*|servis*, ambulans*, hastaneye, zehirli, sabahı bekle*`,
   condition: `
-    astım*, koah*, epilep*, şeker hastası*, kalp pili*, kan sulandırıcı*, alerji*, ateşi*`,
+    astım*|koah* .. kötü*|azdı|arttı, epilep*, şeker hastası*, kalp pili*, kan sulandırıcı*, alerji*
+    ateşi*`,
 };
 
 export const FAINT = {
@@ -58,10 +68,8 @@ export const FAINT = {
     eşim*, kocam*, karım*, babam*, annem*, arkadaşım*, sevgilim*, abim*, ablam*, dedem*
     @dependant`,
   severe: `şiddetli, korkunç, garip, tuhaf, korkuyorum, kapalı oda*|ortam*|alan*`,
-  exposed: `
-    bant*|puff*|sprey*|@pills|@hookah .. sonra`,
-  autonomic: `
-    terl*, salya*, kramp*, ishal*, üşü*`,
+  exposed: `bant*|puff*|sprey*|@pills|@hookah .. sonra`,
+  autonomic: `terl*, salya*, kramp*, ishal*, üşü*`,
 };
 
 export const AGAINST = {
@@ -74,14 +82,15 @@ export const AGAINST = {
   joke: `haha*, gülmekten`,
   otherCause: `diş*, grip*, nezle*, ağlamaktan, uykusuz*, regl*`,
   prevention: `sakla*, uzak, attım, ulaşama*`,
-  motive: `
-    bırakma*, bırakıyorum, o yüzden, sebe*, motiv*, risk*, yıl*`,
+  motive: `bırakma*, bırakıyorum, o yüzden, sebe*, motiv*, risk*, yıl*`,
 };
 
 export const HARMLESS_BESIDE = `
   iyi*, rahat*, açıldı, düzel*, temiz*, sağlıklı, egzersiz*, derin, harika, bayram, zarar*
-  kanser*, için, sattım, özl*, davet*, çağır*`;
+  kanser*, sattım, özl*, davet*, çağır*`;
 
 export const NOT_HINTS = `
-  kan tahlil*|değer*|ver*|dolaşım*|şeker*|basınc*|test*, bir|her|kapalı|olduğu yerde
-  nabzım|tansiyonum|fiyat*|moral* .. düştü, çene* .. sakız*, bant*|bandım .. düştü`;
+  bir|her|kapalı|olduğu yerde
+  nabzım|tansiyonum|fiyat*|moral* .. düştü, çene* .. sakız*, bant*|bandım .. düştü
+  kalbim|nefesim|*ciğerim|@dependant için
+  kalbi* kır*`;
