@@ -49,7 +49,7 @@ for (const [failure, handleRoute] of Object.entries({
   "makes no sense": (route) => route.fulfill({ json: { summary: "", triggers: [{ name: "x" }] } }),
   "takes over 8 seconds": (route) => route.request().frame().page().clock.fastForward(8000),
 })) {
-  test(`the local chart is shown when the model ${trouble}`, async ({ page }) => {
+  test(`the local chart is shown when the model ${failure}`, async ({ page }) => {
     await page.clock.install();
     await page.route(`${SERVER_URL}/test-results/chart`, handleRoute);
     await page.addInitScript((answers) => {
