@@ -1,20 +1,13 @@
 import { Doorways } from "../components/onboarding";
 import { CostFields, MedicinesNote, UnitsField, WhenToStop } from "../components/quit";
-import { Block, Button, ErrorText, PageHeader, Screen } from "../components/ui";
+import { ActionButton, Block, PageHeader, Screen } from "../components/ui";
 import { useQuitDate } from "../hooks/useQuitDate";
 import { t } from "../locales";
 
 export default function QuitDateScreen() {
   const { begin, cost, currency, products, setCurrency, units, when } = useQuitDate();
   return (
-    <Screen
-      footer={
-        <>
-          <ErrorText>{begin.error}</ErrorText>
-          <Button busy={begin.busy} label={t("quit.begin")} onPress={begin.run} />
-        </>
-      }
-    >
+    <Screen footer={<ActionButton action={begin} label={t("quit.begin")} />}>
       <Doorways />
       <PageHeader subtitle={t("quit.subtitle")} title={t("quit.title")} />
       <WhenToStop {...when} />

@@ -1,15 +1,6 @@
 import { Redirect } from "expo-router";
 import { Score, TriggerChart } from "../components/test";
-import {
-  Block,
-  Button,
-  Card,
-  Divider,
-  ErrorText,
-  Loading,
-  PageHeader,
-  Screen,
-} from "../components/ui";
+import { ActionButton, Block, Card, Divider, Loading, PageHeader, Screen } from "../components/ui";
 import { useResult } from "../hooks/useResult";
 import { t } from "../locales";
 
@@ -17,19 +8,7 @@ export default function ResultScreen() {
   const { chart, result, save } = useResult();
   if (!result) return <Redirect href="/test" />;
   return (
-    <Screen
-      footer={
-        <>
-          <ErrorText>{save.error}</ErrorText>
-          <Button
-            busy={save.busy}
-            disabled={!chart}
-            label={t("test.result.save")}
-            onPress={save.run}
-          />
-        </>
-      }
-    >
+    <Screen footer={<ActionButton action={save} disabled={!chart} label={t("test.result.save")} />}>
       <PageHeader back eyebrow={t("test.result.eyebrow")} title={t("test.result.title")} />
       <Divider />
       <Score {...result} />

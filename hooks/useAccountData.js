@@ -7,9 +7,10 @@ import { callServer } from "../state/server";
 import { sync } from "../state/sync";
 import { useAction } from "./useAction";
 import { useClearChat } from "./useClearChat";
+import { useConfirmation } from "./useConfirmation";
 
 export function useAccountData() {
-  const { sharing } = useServices();
+  const { recordings, sharing } = useServices();
   const [chatCleared, setChatCleared] = useState(false);
 
   const exportData = useAction(async () => {
@@ -23,29 +24,9 @@ export function useAccountData() {
 
   return {
     chatCleared,
-    clearChat: useClearChat(() => setChatCleared(true)),
+    chatDeletion: useClearChat(() => setChatCleared(true)),
     exportData,
-    recordingDeletion: useRecordingDeletion(),
-  };
-}
-
-function useRecordingDeletion() {
-  const { recordings } = useServices();
-  const [confirming, setConfirming] = useState(false);
-
-  const action = useAction(async () => {
-    await deleteAllMessages(recordings);
-    setConfirming(false);
-  });
-
-  return {
-    action,
-    closeDialog() {
-      action.clearError();
-      setConfirming(false);
-    },
-    confirming,
-    openDialog: () => setConfirming(true),
     recordingCount: useMessages().length,
+    recordingDeletion: useConfirmation(() => deleteAllMessages(recordings)),
   };
 }

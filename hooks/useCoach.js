@@ -34,7 +34,7 @@ export function useCoach() {
   }, [lastCrisis, lastId]);
 
   return {
-    clearing: useClearChat(),
+    deletion: useClearChat(),
     composer: {
       draftStore,
       error: chat.storageFault && describeFault(chat.storageFault),

@@ -1,3 +1,4 @@
+import { countResisted } from "@leeward/rules/history";
 import { getFreeMinutesBefore } from "@leeward/rules/slips";
 import { t } from "../locales";
 import { useMessages } from "../state/messages";
@@ -23,7 +24,7 @@ export function useCrisisSummary({ endedAt, outcome }) {
     hasMessage: useMessages().length > 0,
     isBeforeQuit: countdownMinutes > 0,
     money,
-    resistedCount: sessions.filter((session) => session.outcome === "resisted").length,
+    resistedCount: countResisted(sessions),
     streak: useRitualDay().streak,
   };
 }

@@ -1,11 +1,11 @@
+import { TEXT_LIMITS } from "@leeward/rules/limits";
 import { router } from "expo-router";
 import { useState } from "react";
-
 import { useServices } from "../context/ServicesContext";
 import { deleteMessage, renameMessage, useMessages } from "../state/messages";
 import { useAction } from "./useAction";
-import { useMessageTitleField } from "./useMessageTitleField";
 import { usePlayable } from "./usePlayable";
+import { useTextField } from "./useTextField";
 import { useUnsavedRecording } from "./useUnsavedRecording";
 
 function openRecorder() {
@@ -23,25 +23,25 @@ export function useMessageList() {
   const [selectedId, setSelectedId] = useState(null);
   const [view, setView] = useState("play");
   const message = usePlayable(messages.find(({ id }) => id === selectedId));
-  const titleField = useMessageTitleField();
+  const titleField = useTextField("", TEXT_LIMITS.recordingTitle);
 
   const deleteAction = useAction(() => deleteMessage(recordings, message));
   const renameAction = useAction(async () => {
-    if (!titleField.isValid) return;
-    await renameMessage(message.id, titleField.title);
+    if (!titleField.validate()) return;
+    await renameMessage(message.id, titleField.value);
     setSelectedId(null);
   });
 
   function openSheet({ id, title }, initialView) {
     deleteAction.clearError();
     renameAction.clearError();
-    titleField.setValue(title);
+    titleField.reset(title);
     setView(initialView);
     setSelectedId(id);
   }
 
   function closeSheet() {
-    const hasUnsavedTitle = titleField.title !== "" && titleField.title !== message.title;
+    const hasUnsavedTitle = titleField.isDirty && titleField.value !== "";
     if (view === "rename" && hasUnsavedTitle) setView("discardName");
     else setSelectedId(null);
   }
@@ -57,7 +57,7 @@ export function useMessageList() {
       onChangeView: setView,
       onClose: closeSheet,
       renameAction,
-      titleFieldProps: titleField.props,
+      titleFieldProps: titleField.fieldProps,
       view,
     },
     unsavedRecording,

@@ -1,6 +1,6 @@
+import { TEXT_LIMITS } from "@leeward/rules/limits";
 import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
-
 import { useServices } from "../context/ServicesContext";
 import { t } from "../locales";
 import { readTake } from "../services/takes";
@@ -8,9 +8,9 @@ import { currentAccountId } from "../state/accountStore";
 import { keepMessage, useMessages } from "../state/messages";
 import { useAction } from "./useAction";
 import { useBackButton } from "./useBackButton";
-import { useMessageTitleField } from "./useMessageTitleField";
 import { usePlayable } from "./usePlayable";
 import { useRecorder } from "./useRecorder";
+import { useTextField } from "./useTextField";
 
 function returnToList() {
   router.dismissTo("/messages");
@@ -31,12 +31,13 @@ export function useNewMessage() {
   const recorder = useRecorder(accountId, setRecording);
   const playableRecording = usePlayable(recording);
   const kind = recording?.kind ?? recorder.kind;
-  const titleField = useMessageTitleField(t(`messages.name.defaults.${kind}`));
+  const defaultTitle = t(`messages.name.defaults.${kind}`);
+  const titleField = useTextField("", TEXT_LIMITS.recordingTitle, { isOptional: true });
   const phase = getPhase(recording, recorder.progress);
 
   const saveAction = useAction(async () => {
-    if (!titleField.isValid) return;
-    await keepMessage(accountId, recording, titleField.title);
+    if (!titleField.validate()) return;
+    await keepMessage(accountId, recording, titleField.value || defaultTitle);
     returnToList();
   });
 
@@ -69,7 +70,7 @@ export function useNewMessage() {
       onRetry: () => setDiscardReason("retry"),
       recording: playableRecording,
       saveAction,
-      titleFieldProps: titleField.props,
+      titleFieldProps: { ...titleField.fieldProps, placeholder: defaultTitle },
     },
     recorder,
   };

@@ -1,10 +1,10 @@
-import { useState } from "react";
 import { useServices } from "../context/ServicesContext";
 import { runWithSystemUi } from "../state/lock";
 import { invalidateQueries } from "../state/queries";
 import { callServer } from "../state/server";
 import { explainWith } from "../utils/faults";
 import { useAction } from "./useAction";
+import { useConfirmation } from "./useConfirmation";
 import { useServerResource } from "./useServerResource";
 
 const PASSKEYS_PATH = "/auth/passkeys";
@@ -13,7 +13,6 @@ const PASSKEYS_PATH = "/auth/passkeys";
 export function usePasskeys() {
   const { passkeys } = useServices();
   const { data, error, refetch } = useServerResource(PASSKEYS_PATH);
-  const [idToRemove, setIdToRemove] = useState(null);
 
   const addPasskey = useAction(async () => {
     const options = await callServer("POST", "/auth/passkey/register-options");
@@ -25,23 +24,21 @@ export function usePasskeys() {
     await invalidateQueries(PASSKEYS_PATH);
   });
 
-  const removePasskey = useAction(async () => {
-    await callServer("DELETE", `${PASSKEYS_PATH}/${idToRemove}`);
+  const removal = useConfirmation(async (id) => {
+    await callServer("DELETE", `${PASSKEYS_PATH}/${id}`);
     await invalidateQueries(PASSKEYS_PATH);
-    setIdToRemove(null);
   });
 
   return {
     addPasskey: passkeys?.isSupported() ? addPasskey : null,
     confirmRemoval(id) {
       addPasskey.clearError();
-      removePasskey.clearError();
-      setIdToRemove(id);
+      removal.openDialog(id);
     },
     // After a failed refetch, the cached list could omit a passkey that signs in.
     items: error ? undefined : data?.items,
     loadError: error,
     reloadList: () => refetch(),
-    removalDialog: idToRemove && { action: removePasskey, onCancel: () => setIdToRemove(null) },
+    removalDialog: removal.dialog,
   };
 }

@@ -1,11 +1,11 @@
 import { PRODUCTS } from "@leeward/rules/choices";
 import { TEXT_LIMITS } from "@leeward/rules/limits";
 import { readDailyUnits, readPrice } from "@leeward/rules/quitSetup";
-import { cleanText, findTextFault } from "@leeward/rules/text";
 import { useState } from "react";
 import { t } from "../locales";
 import { useAmountField } from "./useAmountField";
-import { useInitialProfile, useProfileEdit } from "./useProfileEdit";
+import { useInitialProfile, useProfileEditor } from "./useProfileEditor";
+import { useTextField } from "./useTextField";
 
 export function useProductsForm() {
   const profile = useInitialProfile();
@@ -21,7 +21,7 @@ export function useProductsForm() {
   }
 
   return {
-    edit: useProfileEdit(profile, { products }, () => !error),
+    editor: useProfileEditor(profile, { products }, () => !error),
     error,
     products,
     toggleProduct,
@@ -31,26 +31,27 @@ export function useProductsForm() {
 export function useAmountForm() {
   const profile = useInitialProfile();
   const units = useAmountField(readDailyUnits, profile.dailyUnits);
-  const edit = useProfileEdit(profile, { dailyUnits: units.value ?? null }, units.check);
-  return { edit, products: profile.products, units };
+  const editor = useProfileEditor(profile, { dailyUnits: units.value ?? null }, units.check);
+  return { editor, products: profile.products, units };
 }
 
 export function useCostForm() {
   const profile = useInitialProfile();
   const cost = useAmountField(readPrice, profile.costPerDay);
   const [currency, setCurrency] = useState(profile.currency);
-  const edit = useProfileEdit(profile, { costPerDay: cost.value ?? null, currency }, cost.check);
-  return { cost, currency, edit, setCurrency };
+  const editor = useProfileEditor(
+    profile,
+    { costPerDay: cost.value ?? null, currency },
+    cost.check,
+  );
+  return { cost, currency, editor, setCurrency };
 }
 
 export function useNameForm() {
   const profile = useInitialProfile();
-  const [name, setName] = useState(profile.displayName ?? "");
-  const limit = TEXT_LIMITS.displayName;
-  const error =
-    findTextFault(name, limit) === "tooLong" ? t("common.field.tooLong", { limit }) : null;
-  return {
-    edit: useProfileEdit(profile, { displayName: cleanText(name) || null }, () => !error),
-    input: { error, limit, onChangeText: setName, value: name },
-  };
+  const field = useTextField(profile.displayName ?? "", TEXT_LIMITS.displayName, {
+    isOptional: true,
+  });
+  const editor = useProfileEditor(profile, { displayName: field.value || null }, field.validate);
+  return { editor, fieldProps: field.fieldProps };
 }

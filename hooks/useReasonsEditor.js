@@ -32,7 +32,7 @@ export function useReasonsEditor() {
   function addReason() {
     if (!field.validate()) return;
     setOptions(prependOption(options, field.value));
-    field.clear();
+    field.reset();
   }
 
   function toggleReason(text) {

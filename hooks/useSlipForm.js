@@ -1,28 +1,22 @@
 import { randomUUID } from "expo-crypto";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { t } from "../locales";
 import { commit } from "../state/outbox";
-import { holdMemberStage } from "../state/stage";
 import { useSynced } from "../state/synced";
 import { ExplainedError } from "../utils/faults";
 import { useAction } from "./useAction";
-import { useLeaveGuard } from "./useLeaveGuard";
+import { useDiscardGuard } from "./useDiscardGuard";
 import { useProgress } from "./useProgress";
 import { useSlipNote } from "./useSlipNote";
 import { useSlipTime } from "./useSlipTime";
 
 export function useSlipForm() {
   const [savedId, setSavedId] = useState(null);
-  const [isDiscardOpen, setIsDiscardOpen] = useState(false);
   const isSaved = useSynced("slips").some(({ id }) => id === savedId);
   const progress = useProgress();
   const time = useSlipTime();
-  const { field, helplines, note, validateNote } = useSlipNote();
-  const hasNote = note !== null;
-  const leaveScreen = useLeaveGuard(hasNote, () => setIsDiscardOpen(true));
-
-  // A 401 or an expiry would otherwise close the screen and lose the note.
-  useEffect(() => (hasNote ? holdMemberStage() : undefined), [hasNote]);
+  const { clearNote, field, helplines, note, validateNote } = useSlipNote();
+  const { discardDialog } = useDiscardGuard(note !== null);
 
   const save = useAction(async () => {
     validateNote();
@@ -34,14 +28,9 @@ export function useSlipForm() {
       note,
     });
     setSavedId(id);
-    field.onChangeText("");
+    clearNote();
     time.onChange(null);
   });
-
-  function discardNote() {
-    setIsDiscardOpen(false);
-    leaveScreen();
-  }
 
   function changeTime(value) {
     save.clearError();
@@ -50,7 +39,7 @@ export function useSlipForm() {
 
   return {
     confirmation: isSaved && { onLogAnother: () => setSavedId(null), progress },
-    discard: isDiscardOpen && { onClose: () => setIsDiscardOpen(false), onDiscard: discardNote },
+    discardDialog,
     field,
     helplines,
     save,

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { removeSlip } from "../state/slips";
 import { useSynced } from "../state/synced";
-import { useAction } from "./useAction";
+import { useConfirmation } from "./useConfirmation";
 
 const PAGE_SIZE = 20;
 
@@ -9,22 +9,12 @@ const PAGE_SIZE = 20;
 export function useSlipList() {
   const slips = useSynced("slips");
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
-  const [selectedSlip, setSelectedSlip] = useState(null);
-
-  const deleteSlip = useAction(async () => {
-    await removeSlip(selectedSlip.id);
-    setSelectedSlip(null);
-  });
-
-  function cancelDeletion() {
-    deleteSlip.clearError();
-    setSelectedSlip(null);
-  }
+  const deletion = useConfirmation((slip) => removeSlip(slip.id));
 
   return {
-    deletion: selectedSlip && { action: deleteSlip, onClose: cancelDeletion, slip: selectedSlip },
+    deletionDialog: deletion.dialog,
     list: {
-      onDelete: setSelectedSlip,
+      onDelete: deletion.openDialog,
       onShowMore: slips.length > rowLimit ? () => setRowLimit(rowLimit + PAGE_SIZE) : null,
       slips: slips.slice(-rowLimit).reverse(),
     },

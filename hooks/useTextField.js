@@ -1,31 +1,35 @@
-import { cleanText, findTextFault } from "@leeward/rules/text";
+import { cleanText } from "@leeward/rules/text";
 import { useState } from "react";
-import { t } from "../locales";
+import { getTextError } from "../utils/textError";
 
-/** A required text of at most `limit` characters. "Empty" is reported only after `validate()`. */
-export function useTextField(initialText, limit) {
-  const [originalText] = useState(initialText);
+/**
+ * A text of at most `limit` characters. Unless `isOptional` is true, empty text is an error, which
+ * is displayed only after `validate()`.
+ */
+export function useTextField(initialText, limit, { isOptional = false } = {}) {
+  const [originalText, setOriginalText] = useState(initialText);
   const [text, setText] = useState(initialText);
   const [isValidated, setIsValidated] = useState(false);
-  const errorCode = findTextFault(text, limit);
-  const showsError = errorCode === "tooLong" || (errorCode === "empty" && isValidated);
   const value = cleanText(text);
+  const isEmpty = value === "";
+  const error = isEmpty && isOptional ? null : getTextError(text, limit);
 
   return {
-    clear() {
-      setText("");
-      setIsValidated(false);
-    },
     fieldProps: {
-      error: showsError ? t(`common.field.${errorCode}`, { limit }) : null,
+      error: isEmpty && !isValidated ? null : error,
       limit,
       onChangeText: setText,
       value: text,
     },
     isDirty: value !== originalText,
+    reset(nextText = "") {
+      setOriginalText(nextText);
+      setText(nextText);
+      setIsValidated(false);
+    },
     validate() {
       setIsValidated(true);
-      return errorCode === null;
+      return error === null;
     },
     value,
   };

@@ -1,6 +1,6 @@
 import { HOUR_MS } from "./time.js";
 
-export const OFFLINE_GRACE_MS = 72 * HOUR_MS;
+const OFFLINE_GRACE_MS = 72 * HOUR_MS;
 
 /**
  * When the phone stops trusting the entitlement that the server last gave it. One that was live

@@ -2,7 +2,7 @@ import { TRIGGERS } from "./choices.js";
 import { MINUTE_MS } from "./time.js";
 
 export const CRAVINGS_FOR_A_PATTERN = 8;
-export const RECENT_CRAVINGS = 60;
+const RECENT_CRAVINGS = 60;
 
 const DAYS_FOR_A_PATTERN = 3;
 const MIN_Z_SCORE = 4;

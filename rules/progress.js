@@ -1,7 +1,7 @@
 import { DAY_MINUTES, MINUTE_MS } from "./time.js";
 
 export const LIFE_MINUTES_PER_UNIT = 11;
-export const SLIPS_THAT_EMPTY_SAVINGS = 10;
+const SLIPS_THAT_EMPTY_SAVINGS = 10;
 
 /**
  * The ring and its counters at `now`. The timer runs from the latest slip. Money runs from the

@@ -34,7 +34,7 @@ test.each([
 test("a note of 201 characters is rejected with an error", async () => {
   await renderScreen("/slips");
   await logSlip("a".repeat(201));
-  expect(screen.getByText("Keep the note to 200 characters.")).toBeOnTheScreen();
+  expect(screen.getByText("Keep it to 200 characters.")).toBeOnTheScreen();
   expect(readSynced("slips")).toEqual([]);
 });
 

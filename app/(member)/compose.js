@@ -1,6 +1,5 @@
-import HeartHandshake from "lucide-react-native/icons/heart-handshake";
 import { CommunityRules, PostForm } from "../../components/community";
-import { HelplineCard } from "../../components/helplines";
+import { CrisisWordingHelplines } from "../../components/helplines";
 import { Button, ErrorText, Notice, PageHeader, Screen } from "../../components/ui";
 import { useComposer } from "../../hooks/useComposer";
 import { useHelplines } from "../../hooks/useHelplines";
@@ -62,10 +61,12 @@ export default function ComposeScreen() {
         />
       ) : null}
       {crisisKind ? (
-        <>
-          <Notice body={strings.crisisBody} icon={HeartHandshake} title={strings.crisisTitle} />
-          <HelplineCard need={crisisKind} {...helplines} />
-        </>
+        <CrisisWordingHelplines
+          body={strings.crisisBody}
+          need={crisisKind}
+          title={strings.crisisTitle}
+          {...helplines}
+        />
       ) : null}
       {isSubmitted ? null : <PostForm {...form} />}
     </Screen>

@@ -1,21 +1,20 @@
 import {
   DeleteSlipSheet,
-  DiscardNoteSheet,
   NoteField,
   NoteScreen,
   SlipConfirmation,
   SlipList,
   SlipTimePicker,
 } from "../../components/slips";
-import { BackButton, Button, PageHeader } from "../../components/ui";
+import { BackButton, Button, ConfirmSheet, PageHeader } from "../../components/ui";
 import { useSlipForm } from "../../hooks/useSlipForm";
 import { useSlipList } from "../../hooks/useSlipList";
 import { t } from "../../locales";
 import { goBack } from "../../utils/navigation";
 
 export default function SlipsScreen() {
-  const { confirmation, discard, field, helplines, save, time } = useSlipForm();
-  const { deletion, list } = useSlipList();
+  const { confirmation, discardDialog, field, helplines, save, time } = useSlipForm();
+  const { deletionDialog, list } = useSlipList();
   return (
     <>
       <NoteScreen
@@ -43,8 +42,8 @@ export default function SlipsScreen() {
         )}
         <SlipList {...list} />
       </NoteScreen>
-      {deletion ? <DeleteSlipSheet {...deletion} /> : null}
-      {discard ? <DiscardNoteSheet {...discard} /> : null}
+      {deletionDialog ? <DeleteSlipSheet {...deletionDialog} /> : null}
+      {discardDialog ? <ConfirmSheet danger {...t("slips.discard")} {...discardDialog} /> : null}
     </>
   );
 }

@@ -10,7 +10,7 @@ import { Thread } from "./Thread";
 
 /** The whole chat page. `inCrisis` gives it a way back, and openers for an urge under way. */
 export function Chat({ coach, inCrisis }) {
-  const { clearing, composer, error, loaded, onOpener, reconnecting, remaining, thread } = coach;
+  const { deletion, composer, error, loaded, onOpener, reconnecting, remaining, thread } = coach;
   const [menuOpen, setMenuOpen] = useState(false);
   const isEmpty = thread.exchanges.length === 0;
   const isLoading = !loaded && !error;
@@ -41,7 +41,7 @@ export function Chat({ coach, inCrisis }) {
       ) : null}
       {isEmpty ? null : <Thread isOffline={Boolean(error)} notice={notice} {...thread} />}
       {menuOpen ? (
-        <ChatMenu clearing={clearing} onClose={() => setMenuOpen(false)} remaining={remaining} />
+        <ChatMenu deletion={deletion} onClose={() => setMenuOpen(false)} remaining={remaining} />
       ) : null}
     </Screen>
   );

@@ -4,25 +4,25 @@ import { Row, RowGroup, Sheet } from "../ui";
 import { ClearChatConfirm } from "./ClearChatConfirm";
 import { CoachFacts } from "./CoachFacts";
 
-export function ChatMenu({ clearing, onClose, remaining }) {
-  function close() {
-    clearing.cancel();
+export function ChatMenu({ deletion: { dialog, openDialog }, onClose, remaining }) {
+  function closeMenu() {
+    dialog?.onCancel();
     onClose();
   }
 
-  async function clear() {
-    if (await clearing.action.run()) onClose();
+  async function clearChat() {
+    if (await dialog.action.run()) onClose();
   }
 
-  if (clearing.asking) {
+  if (dialog) {
     return (
-      <Sheet onClose={close} title={t("coach.clear.title")}>
-        <ClearChatConfirm action={{ ...clearing.action, run: clear }} onCancel={close} />
+      <Sheet onClose={closeMenu} title={t("coach.clear.title")}>
+        <ClearChatConfirm action={{ ...dialog.action, run: clearChat }} onCancel={closeMenu} />
       </Sheet>
     );
   }
   return (
-    <Sheet onClose={close} title={t("coach.menu.title")}>
+    <Sheet onClose={closeMenu} title={t("coach.menu.title")}>
       <CoachFacts />
       <RowGroup>
         {remaining === null ? null : (
@@ -31,7 +31,7 @@ export function ChatMenu({ clearing, onClose, remaining }) {
             value={t("coach.menu.share", { limit: COACH_MESSAGES_PER_DAY, remaining })}
           />
         )}
-        <Row label={t("coach.clear.action")} onPress={clearing.ask} tone="danger" trailing={null} />
+        <Row label={t("coach.clear.action")} onPress={openDialog} tone="danger" trailing={null} />
       </RowGroup>
     </Sheet>
   );

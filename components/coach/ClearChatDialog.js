@@ -2,12 +2,11 @@ import { t } from "../../locales";
 import { Sheet } from "../ui";
 import { ClearChatConfirm } from "./ClearChatConfirm";
 
-/** `clearing` comes from useClearChat. */
-export function ClearChatDialog({ clearing }) {
-  if (!clearing.asking) return null;
+/** The props are the `dialog` of useClearChat. */
+export function ClearChatDialog({ action, onCancel }) {
   return (
-    <Sheet onClose={clearing.cancel} title={t("coach.clear.title")}>
-      <ClearChatConfirm action={clearing.action} onCancel={clearing.cancel} />
+    <Sheet onClose={onCancel} title={t("coach.clear.title")}>
+      <ClearChatConfirm action={action} onCancel={onCancel} />
     </Sheet>
   );
 }

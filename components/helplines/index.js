@@ -1,2 +1,3 @@
+export { CrisisWordingHelplines } from "./CrisisWordingHelplines";
 export { HelplineButton } from "./HelplineButton";
 export { HelplineCard } from "./HelplineCard";

@@ -4,20 +4,14 @@ import Wind from "lucide-react-native/icons/wind";
 import { StyleSheet, View } from "react-native";
 import { t } from "../../locales";
 import { space } from "../../src/design";
-import { Button, ErrorText, Mark, Screen, Text } from "../ui";
+import { ActionButton, Button, Mark, Screen, Text } from "../ui";
 
 export function UnlockPrompt({ onViewChange, unlock }) {
   return (
     <Screen
       footer={
         <>
-          <ErrorText>{unlock.error}</ErrorText>
-          <Button
-            busy={unlock.busy}
-            icon={LockOpen}
-            label={t("lock.unlock")}
-            onPress={unlock.run}
-          />
+          <ActionButton action={unlock} icon={LockOpen} label={t("lock.unlock")} />
           <Button
             icon={Wind}
             label={t("lock.breathe")}

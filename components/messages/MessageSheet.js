@@ -1,7 +1,8 @@
 import { t } from "../../locales";
 import { formatDate } from "../../utils/format";
-import { Button, Confirm, ErrorText, Field, Row, RowGroup, Sheet, Text } from "../ui";
+import { ActionButton, Confirm, Row, RowGroup, Sheet, Text } from "../ui";
 import { MessagePlayer } from "./MessagePlayer";
+import { TitleField } from "./TitleField";
 
 /** `view` is "play", "options", "rename", "discardName" or "delete". */
 export function MessageSheet({
@@ -35,14 +36,13 @@ export function MessageSheet({
       ) : null}
       {view === "rename" ? (
         <>
-          <Field
+          <TitleField
             autoFocus
             onSubmitEditing={renameAction.run}
             selectTextOnFocus
             {...titleFieldProps}
           />
-          <ErrorText>{renameAction.error}</ErrorText>
-          <Button busy={renameAction.busy} label={t("common.save")} onPress={renameAction.run} />
+          <ActionButton action={renameAction} label={t("common.save")} />
         </>
       ) : null}
       {view === "discardName" ? (

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-
 import { t } from "../../locales";
-import { Button, Confirm, ErrorText, Field, Notice, PageHeader, Screen, Sheet } from "../ui";
+import { ActionButton, Button, ConfirmSheet, Notice, PageHeader, Screen } from "../ui";
 import { MessagePlayer } from "./MessagePlayer";
+import { TitleField } from "./TitleField";
 
 export function PreviewPage({
   discardDialog,
@@ -19,12 +19,10 @@ export function PreviewPage({
     <Screen
       footer={
         <>
-          <ErrorText>{saveAction.error}</ErrorText>
-          <Button
-            busy={saveAction.busy}
+          <ActionButton
+            action={saveAction}
             disabled={!recording.fileUri || hasPlaybackError}
             label={t("messages.preview.save")}
-            onPress={saveAction.run}
           />
           <Button label={t("messages.preview.retry")} onPress={onRetry} variant="quiet" />
         </>
@@ -41,17 +39,8 @@ export function PreviewPage({
           onError={() => setHasPlaybackError(true)}
         />
       </View>
-      <Field {...titleFieldProps} />
-      {discardDialog ? (
-        <Sheet onClose={discardDialog.onCancel} title={t("messages.discard.title")}>
-          <Confirm
-            body={t("messages.discard.body")}
-            danger
-            label={t("messages.discard.action")}
-            {...discardDialog}
-          />
-        </Sheet>
-      ) : null}
+      <TitleField {...titleFieldProps} />
+      {discardDialog ? <ConfirmSheet danger {...t("messages.discard")} {...discardDialog} /> : null}
     </Screen>
   );
 }

@@ -1,9 +1,8 @@
 import Lock from "lucide-react-native/icons/lock";
 import Mic from "lucide-react-native/icons/mic";
 import Video from "lucide-react-native/icons/video";
-
 import { t } from "../../locales";
-import { Button, ErrorText, Notice, PageHeader, Screen, Segmented } from "../ui";
+import { ActionButton, Notice, PageHeader, Screen, Segmented } from "../ui";
 import { PermissionSheet } from "./PermissionSheet";
 import { Prompts } from "./Prompts";
 
@@ -14,15 +13,11 @@ export function SetupPage({ isFirstMessage, onBack, recorder }) {
   return (
     <Screen
       footer={
-        <>
-          <ErrorText>{startAction.error}</ErrorText>
-          <Button
-            busy={startAction.busy}
-            icon={kind === "video" ? Video : Mic}
-            label={t(`messages.record.start.${kind}`)}
-            onPress={startAction.run}
-          />
-        </>
+        <ActionButton
+          action={startAction}
+          icon={kind === "video" ? Video : Mic}
+          label={t(`messages.record.start.${kind}`)}
+        />
       }
     >
       <PageHeader

@@ -1,25 +1,16 @@
-import { ConfirmSheet, EditPage } from "../settings";
-import { Button } from "../ui";
+import { EditPage } from "../settings";
+import { Button, ConfirmSheet } from "../ui";
 
 /** `editor` comes from usePlanEditor. `removalLabels`, `{body, label, title}`, adds a Remove button. */
 export function PlanEditor({ children, editor, removalLabels, subtitle, title }) {
-  const { dialog, discardAction, onCloseDialog, onRequestRemoval, removeAction, saveAction } =
-    editor;
-  const edit = {
-    cancelDiscard: onCloseDialog,
-    confirmingDiscard: dialog === "discard",
-    discard: discardAction,
-    save: saveAction,
-  };
+  const { dialog, openDialog } = editor.removal;
   return (
-    <EditPage edit={edit} subtitle={subtitle} title={title}>
+    <EditPage editor={editor} subtitle={subtitle} title={title}>
       {children}
       {removalLabels ? (
-        <Button label={removalLabels.label} onPress={onRequestRemoval} variant="quiet" />
+        <Button label={removalLabels.label} onPress={openDialog} variant="quiet" />
       ) : null}
-      {removalLabels && dialog === "remove" ? (
-        <ConfirmSheet action={removeAction} danger onCancel={onCloseDialog} {...removalLabels} />
-      ) : null}
+      {removalLabels && dialog ? <ConfirmSheet danger {...removalLabels} {...dialog} /> : null}
     </EditPage>
   );
 }

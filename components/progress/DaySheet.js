@@ -3,26 +3,13 @@ import { t } from "../../locales";
 import { formatDate } from "../../utils/format";
 import { Confirm, IconButton, Row, RowGroup, Sheet, Text } from "../ui";
 
-/** Lists the entries of `summary`, or asks for confirmation while `entryToDelete` is set. */
-export function DaySheet({
-  deleteAction,
-  entryToDelete,
-  onCancelDeletion,
-  onClose,
-  onRequestDeletion,
-  summary,
-}) {
-  if (entryToDelete) {
-    const { body, title } = t(`progress.day.deletion.${entryToDelete.kind}`);
+/** Lists the entries of `summary`, or asks for confirmation while `deletion.dialog` is set. */
+export function DaySheet({ deletion: { dialog, openDialog }, onClose, summary }) {
+  if (dialog) {
+    const { body, title } = t(`progress.day.deletion.${dialog.target.kind}`);
     return (
-      <Sheet onClose={onCancelDeletion} title={title}>
-        <Confirm
-          action={deleteAction}
-          body={body}
-          danger
-          label={t("common.delete")}
-          onCancel={onCancelDeletion}
-        />
+      <Sheet onClose={dialog.onCancel} title={title}>
+        <Confirm body={body} danger label={t("common.delete")} {...dialog} />
       </Sheet>
     );
   }
@@ -44,7 +31,7 @@ export function DaySheet({
                 <IconButton
                   icon={Trash}
                   label={t("progress.day.deleteLabel", { detail, label })}
-                  onPress={() => onRequestDeletion({ id, kind })}
+                  onPress={() => openDialog({ id, kind })}
                   variant="plain"
                 />
               }

@@ -2,7 +2,7 @@ import Sunrise from "lucide-react-native/icons/sunrise";
 import { StyleSheet, View } from "react-native";
 import { t } from "../../locales";
 import { space } from "../../src/design";
-import { Button, Card, ErrorText, IconCard } from "../ui";
+import { ActionButton, Card, IconCard } from "../ui";
 import { DoneMark } from "./DoneMark";
 
 export function Commitment({ made, pledge, quitDayAhead }) {
@@ -16,11 +16,10 @@ export function Commitment({ made, pledge, quitDayAhead }) {
       />
       {made ? null : (
         <View style={styles.action}>
-          <ErrorText>{pledge.error}</ErrorText>
-          <Button
-            busy={pledge.busy}
+          <ActionButton
+            action={pledge}
             label={t("ritual.commitment.action")}
-            onPress={pledge.run}
+
             variant="soft"
           />
         </View>

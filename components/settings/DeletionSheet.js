@@ -1,7 +1,6 @@
 import Store from "lucide-react-native/icons/store";
 import { t } from "../../locales";
-import { Notice } from "../ui";
-import { ConfirmSheet } from "./ConfirmSheet";
+import { ConfirmSheet, Notice } from "../ui";
 import { StoreButton } from "./StoreButton";
 
 export function DeletionSheet({ deleteAccount, onClose, openStore }) {

@@ -1,7 +1,6 @@
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import { t } from "../../locales";
-import { Notice } from "../ui";
-import { ConfirmSheet } from "./ConfirmSheet";
+import { ConfirmSheet, Notice } from "../ui";
 
 export function SignOutSheet({ onClose, signOut, unsentCount }) {
   return (

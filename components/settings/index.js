@@ -1,4 +1,3 @@
-export { ConfirmSheet } from "./ConfirmSheet";
 export { EditPage } from "./EditPage";
 export { LinkRow } from "./LinkRow";
 export { PasskeyList } from "./PasskeyList";

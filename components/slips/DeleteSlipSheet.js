@@ -1,17 +1,15 @@
 import { t } from "../../locales";
-import { Confirm, Sheet } from "../ui";
+import { ConfirmSheet } from "../ui";
 import { formatSlipTime } from "./formatSlipTime";
 
-export function DeleteSlipSheet({ action, onClose, slip }) {
+export function DeleteSlipSheet({ target: slip, ...dialog }) {
   return (
-    <Sheet onClose={onClose} title={t("slips.deletion.title")}>
-      <Confirm
-        action={action}
-        body={t("slips.deletion.body", { dateTime: formatSlipTime(slip) })}
-        danger
-        label={t("common.delete")}
-        onCancel={onClose}
-      />
-    </Sheet>
+    <ConfirmSheet
+      body={t("slips.deletion.body", { dateTime: formatSlipTime(slip) })}
+      danger
+      label={t("common.delete")}
+      title={t("slips.deletion.title")}
+      {...dialog}
+    />
   );
 }

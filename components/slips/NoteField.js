@@ -1,4 +1,3 @@
-import { TEXT_LIMITS } from "@leeward/rules/limits";
 import { t } from "../../locales";
 import { Field } from "../ui";
 
@@ -6,7 +5,6 @@ export function NoteField(props) {
   return (
     <Field
       label={t("slips.note.label")}
-      limit={TEXT_LIMITS.slipNote}
       multiline
       placeholder={t("slips.note.placeholder")}
       // iOS scrolls a multiline input above the keyboard only if the input itself cannot scroll.

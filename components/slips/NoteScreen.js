@@ -1,5 +1,6 @@
+import { t } from "../../locales";
+import { CrisisWordingHelplines } from "../helplines";
 import { ErrorText, Screen } from "../ui";
-import { NoteHelplines } from "./NoteHelplines";
 
 /**
  * A Screen with a slip note. When `helplines.need` is set, the helplines appear under `header` and
@@ -18,7 +19,9 @@ export function NoteScreen({ buttons, children, error, header, helplines }) {
       key={helplines.need}
     >
       {header}
-      <NoteHelplines {...helplines} />
+      {helplines.need ? (
+        <CrisisWordingHelplines {...t(`slips.helplines.${helplines.need}`)} {...helplines} />
+      ) : null}
       {children}
       {helplines.need ? buttons : null}
     </Screen>

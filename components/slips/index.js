@@ -1,5 +1,4 @@
 export { DeleteSlipSheet } from "./DeleteSlipSheet";
-export { DiscardNoteSheet } from "./DiscardNoteSheet";
 export { NoteField } from "./NoteField";
 export { NoteScreen } from "./NoteScreen";
 export { SlipConfirmation } from "./SlipConfirmation";

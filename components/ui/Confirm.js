@@ -1,6 +1,6 @@
 import { t } from "../../locales";
+import { ActionButton } from "./ActionButton";
 import { Button } from "./Button";
-import { ErrorText } from "./ErrorText";
 import { Text } from "./Text";
 
 /** The inside of a Sheet that asks before acting. `action` comes from useAction. */
@@ -9,11 +9,10 @@ export function Confirm({ action, body, cancelLabel, children, danger, label, on
     <>
       <Text tone="secondary">{body}</Text>
       {children}
-      <ErrorText>{action.error}</ErrorText>
-      <Button
-        busy={action.busy}
+      <ActionButton
+        action={action}
         label={label}
-        onPress={action.run}
+
         variant={danger ? "danger" : "primary"}
       />
       <Button label={cancelLabel ?? t("common.cancel")} onPress={onCancel} variant="quiet" />

@@ -76,7 +76,7 @@ export const messages = {
   discard: {
     title: "Discard this recording?",
     body: "It hasn't been kept, and it can't be brought back.",
-    action: "Discard",
+    label: "Discard",
   },
   permissionDenied: {
     camera: {

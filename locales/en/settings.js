@@ -35,8 +35,8 @@ export const settings = {
   unsaved: {
     title: "Leave without saving?",
     body: "Your change hasn't been saved yet.",
-    discard: "Discard change",
-    cancel: "Keep editing",
+    label: "Discard change",
+    cancelLabel: "Keep editing",
   },
   quitDate: {
     current: "It is set to %{date}. Choose today, an earlier day, or one in the next 30 days.",

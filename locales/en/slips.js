@@ -14,7 +14,6 @@ export const slips = {
     label: "Note (optional)",
     placeholder: "What was going on? What might help next time?",
     shorten: "Shorten the note to save it.",
-    tooLong: "Keep the note to %{limit} characters.",
   },
   logged: {
     title: "Slip logged",

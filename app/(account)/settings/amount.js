@@ -4,10 +4,10 @@ import { useAmountForm } from "../../../hooks/useProfileForms";
 import { t } from "../../../locales";
 
 export default function DailyAmountScreen() {
-  const { edit, products, units } = useAmountForm();
+  const { editor, products, units } = useAmountForm();
   return (
     <EditPage
-      edit={edit}
+      editor={editor}
       subtitle={t("settings.amount.subtitle")}
       title={t("settings.amount.title")}
     >

@@ -4,9 +4,9 @@ import { useCostForm } from "../../../hooks/useProfileForms";
 import { t } from "../../../locales";
 
 export default function CostScreen() {
-  const { cost, currency, edit, setCurrency } = useCostForm();
+  const { cost, currency, editor, setCurrency } = useCostForm();
   return (
-    <EditPage edit={edit} subtitle={t("settings.cost.subtitle")} title={t("quit.cost")}>
+    <EditPage editor={editor} subtitle={t("settings.cost.subtitle")} title={t("quit.cost")}>
       <CostFields cost={cost} currency={currency} onCurrencyChange={setCurrency} />
     </EditPage>
   );

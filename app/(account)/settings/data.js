@@ -1,13 +1,23 @@
 import Share from "lucide-react-native/icons/share";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { ClearChatDialog } from "../../../components/coach";
-import { ConfirmSheet, LinkRow } from "../../../components/settings";
-import { ErrorText, Icon, Notice, PageHeader, Row, RowGroup, Screen } from "../../../components/ui";
+import { LinkRow } from "../../../components/settings";
+import {
+  ConfirmSheet,
+  ErrorText,
+  Icon,
+  Notice,
+  PageHeader,
+  Row,
+  RowGroup,
+  Screen,
+} from "../../../components/ui";
 import { useAccountData } from "../../../hooks/useAccountData";
 import { t } from "../../../locales";
 
 export default function AccountDataScreen() {
-  const { chatCleared, clearChat, exportData, recordingDeletion } = useAccountData();
+  const { chatCleared, chatDeletion, exportData, recordingCount, recordingDeletion } =
+    useAccountData();
   return (
     <Screen>
       <PageHeader back title={t("settings.data.title")} />
@@ -33,27 +43,26 @@ export default function AccountDataScreen() {
         <Row
           detail={t(chatCleared ? "settings.data.chatCleared" : "settings.data.clearChatDetail")}
           label={t("settings.data.clearChat")}
-          onPress={clearChat.ask}
+          onPress={chatDeletion.openDialog}
           tone="danger"
           trailing={null}
         />
         <Row
-          detail={t("settings.data.recordings", { count: recordingDeletion.recordingCount })}
+          detail={t("settings.data.recordings", { count: recordingCount })}
           label={t("settings.data.deleteRecordings")}
           onPress={recordingDeletion.openDialog}
           tone="danger"
           trailing={null}
         />
       </RowGroup>
-      <ClearChatDialog clearing={clearChat} />
-      {recordingDeletion.confirming ? (
+      {chatDeletion.dialog ? <ClearChatDialog {...chatDeletion.dialog} /> : null}
+      {recordingDeletion.dialog ? (
         <ConfirmSheet
-          action={recordingDeletion.action}
           body={t("settings.data.recordingsBody")}
           danger
           label={t("settings.data.recordingsConfirm")}
-          onCancel={recordingDeletion.closeDialog}
           title={t("settings.data.recordingsTitle")}
+          {...recordingDeletion.dialog}
         />
       ) : null}
     </Screen>

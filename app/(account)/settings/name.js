@@ -4,9 +4,13 @@ import { useNameForm } from "../../../hooks/useProfileForms";
 import { t } from "../../../locales";
 
 export default function DisplayNameScreen() {
-  const { edit, input } = useNameForm();
+  const { editor, fieldProps } = useNameForm();
   return (
-    <EditPage edit={edit} subtitle={t("settings.name.subtitle")} title={t("settings.name.title")}>
+    <EditPage
+      editor={editor}
+      subtitle={t("settings.name.subtitle")}
+      title={t("settings.name.title")}
+    >
       <Field
         autoCapitalize="words"
         autoComplete="nickname"
@@ -14,8 +18,8 @@ export default function DisplayNameScreen() {
         enterKeyHint="done"
         hint={t("settings.name.hint")}
         label={t("settings.name.title")}
-        onSubmitEditing={() => edit.save.run()}
-        {...input}
+        onSubmitEditing={() => editor.saveAction.run()}
+        {...fieldProps}
       />
     </EditPage>
   );

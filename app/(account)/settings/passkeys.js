@@ -1,8 +1,8 @@
 import Plus from "lucide-react-native/icons/plus";
-import { ConfirmSheet, PasskeyList } from "../../../components/settings";
+import { PasskeyList } from "../../../components/settings";
 import {
-  Button,
-  ErrorText,
+  ActionButton,
+  ConfirmSheet,
   FaultState,
   Loading,
   Notice,
@@ -18,15 +18,7 @@ export default function PasskeysScreen() {
     <Screen
       footer={
         addPasskey && items ? (
-          <>
-            <ErrorText>{addPasskey.error}</ErrorText>
-            <Button
-              busy={addPasskey.busy}
-              icon={Plus}
-              label={t("settings.passkeys.add")}
-              onPress={addPasskey.run}
-            />
-          </>
+          <ActionButton action={addPasskey} icon={Plus} label={t("settings.passkeys.add")} />
         ) : null
       }
     >

@@ -5,10 +5,10 @@ import { useProductsForm } from "../../../hooks/useProfileForms";
 import { t } from "../../../locales";
 
 export default function ProductsScreen() {
-  const { edit, error, products, toggleProduct } = useProductsForm();
+  const { editor, error, products, toggleProduct } = useProductsForm();
   return (
     <EditPage
-      edit={edit}
+      editor={editor}
       subtitle={t("settings.products.subtitle")}
       title={t("settings.products.title")}
     >

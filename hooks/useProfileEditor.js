@@ -2,7 +2,7 @@ import { useState } from "react";
 import { commit } from "../state/outbox";
 import { readSynced } from "../state/synced";
 import { useAction } from "./useAction";
-import { useLeaveGuard } from "./useLeaveGuard";
+import { useDiscardGuard } from "./useDiscardGuard";
 
 /** The profile at mount, so that a sync never changes a field that is being edited. */
 export function useInitialProfile() {
@@ -13,23 +13,17 @@ export function useInitialProfile() {
  * Saves the `values` that differ from `profile` if `validate()` returns true, and asks for
  * confirmation before the screen closes with unsaved changes.
  */
-export function useProfileEdit(profile, values, validate) {
-  const [confirmingDiscard, setConfirmingDiscard] = useState(false);
+export function useProfileEditor(profile, values, validate) {
   const changes = Object.entries(values).filter(
     ([field, value]) => JSON.stringify(value) !== JSON.stringify(profile[field]),
   );
-  const leaveScreen = useLeaveGuard(changes.length > 0, () => setConfirmingDiscard(true));
+  const { discardDialog, leaveScreen } = useDiscardGuard(changes.length > 0);
 
-  const save = useAction(async () => {
+  const saveAction = useAction(async () => {
     if (!validate()) return;
     if (changes.length > 0) await commit("saveProfile", Object.fromEntries(changes));
     leaveScreen();
   });
 
-  const discard = useAction(() => {
-    setConfirmingDiscard(false);
-    leaveScreen();
-  });
-
-  return { cancelDiscard: () => setConfirmingDiscard(false), confirmingDiscard, discard, save };
+  return { discardDialog, saveAction };
 }

@@ -1,4 +1,5 @@
-import { Confirm, Sheet } from "../ui";
+import { Confirm } from "./Confirm";
+import { Sheet } from "./Sheet";
 
 export function ConfirmSheet({ title, ...props }) {
   return (
