@@ -1,5 +1,5 @@
 import { NotAdviceLine } from "../components/onboarding";
-import { Button, ErrorText, FaultState, Loading, Screen } from "../components/ui";
+import { ActionButton, FaultState, Loading, Screen } from "../components/ui";
 import { useFirstSync } from "../hooks/useFirstSync";
 import { t } from "../locales";
 
@@ -10,8 +10,7 @@ export default function FetchingScreen() {
       {fault ? (
         <>
           <FaultState fault={fault} onRetry={retry} />
-          <ErrorText>{leave.error}</ErrorText>
-          <Button label={t("onboarding.signOut")} onPress={leave.run} variant="quiet" />
+          <ActionButton action={leave} label={t("onboarding.signOut")} variant="quiet" />
         </>
       ) : (
         <Loading label={t("onboarding.fetching")} />

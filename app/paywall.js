@@ -1,15 +1,7 @@
 import Store from "lucide-react-native/icons/store";
-import { Benefits, PaywallLinks, PlanChoice } from "../components/paywall";
 import { Doorways } from "../components/onboarding";
-import {
-  Button,
-  ErrorText,
-  Loading,
-  PageHeader,
-  Screen,
-  StateMessage,
-  Text,
-} from "../components/ui";
+import { Benefits, PaywallLinks, PlanChoice, SubscribeButton } from "../components/paywall";
+import { ErrorText, Loading, PageHeader, Screen, StateMessage, Text } from "../components/ui";
 import { usePaywall } from "../hooks/usePaywall";
 import { t } from "../locales";
 
@@ -27,7 +19,11 @@ export default function PaywallScreen() {
             </Text>
           ) : null}
           {selectedPlan ? (
-            <Button busy={subscribe.busy} label={t("paywall.subscribe")} onPress={subscribe.run} />
+            <SubscribeButton
+              busy={subscribe.busy || restore.busy}
+              onPress={subscribe.run}
+              plan={selectedPlan}
+            />
           ) : null}
           <PaywallLinks onRestore={restore?.run} />
         </>
@@ -41,7 +37,7 @@ export default function PaywallScreen() {
       />
       {plans === null ? <Loading /> : null}
       {selectedPlan ? (
-        <PlanChoice chosen={selectedPlan} onChoose={selectPlan} plans={plans} />
+        <PlanChoice onSelect={selectPlan} plans={plans} selectedPlan={selectedPlan} />
       ) : null}
       {plans?.length === 0 ? (
         <StateMessage

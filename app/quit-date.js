@@ -1,5 +1,11 @@
 import { Doorways } from "../components/onboarding";
-import { CostFields, MedicinesNote, UnitsField, WhenToStop } from "../components/quit";
+import {
+  CostFields,
+  MedicinesNote,
+  UnitsField,
+  UsageSummary,
+  WhenToStop,
+} from "../components/quit";
 import { ActionButton, Block, PageHeader, Screen } from "../components/ui";
 import { useQuitDate } from "../hooks/useQuitDate";
 import { t } from "../locales";
@@ -7,7 +13,14 @@ import { t } from "../locales";
 export default function QuitDateScreen() {
   const { begin, cost, currency, products, setCurrency, units, when } = useQuitDate();
   return (
-    <Screen footer={<ActionButton action={begin} label={t("quit.begin")} />}>
+    <Screen
+      footer={
+        <>
+          <UsageSummary costPerDay={cost.value} currency={currency} dailyUnits={units.value} />
+          <ActionButton action={begin} label={t("quit.begin")} />
+        </>
+      }
+    >
       <Doorways />
       <PageHeader subtitle={t("quit.subtitle")} title={t("quit.title")} />
       <WhenToStop {...when} />

@@ -5,11 +5,12 @@ import { useResult } from "../hooks/useResult";
 import { t } from "../locales";
 
 export default function ResultScreen() {
-  const { chart, result, save } = useResult();
+  const { chart, isRetake, result, save } = useResult();
   if (!result) return <Redirect href="/test" />;
+  const labels = t(isRetake ? "test.result.retake" : "test.result");
   return (
-    <Screen footer={<ActionButton action={save} disabled={!chart} label={t("test.result.save")} />}>
-      <PageHeader back eyebrow={t("test.result.eyebrow")} title={t("test.result.title")} />
+    <Screen footer={<ActionButton action={save} disabled={!chart} label={labels.save} />}>
+      <PageHeader back eyebrow={t("test.result.eyebrow")} title={labels.title} />
       <Divider />
       <Score {...result} />
       <Divider />

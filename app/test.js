@@ -3,10 +3,13 @@ import { ErrorText, Screen } from "../components/ui";
 import { useTest } from "../hooks/useTest";
 
 export default function TestScreen() {
-  const { answer, back, number, question, total } = useTest();
+  const { answer, back, number, onClose, question, total } = useTest();
   return (
     // The key starts each question at the top of the page.
-    <Screen key={number} top={<TestProgress number={number} onBack={back} total={total} />}>
+    <Screen
+      key={number}
+      top={<TestProgress number={number} onBack={back} onClose={onClose} total={total} />}
+    >
       <ErrorText>{answer.error}</ErrorText>
       <Question onAnswer={answer.run} {...question} />
     </Screen>

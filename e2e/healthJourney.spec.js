@@ -18,7 +18,7 @@ test("a link to a milestone that a slip locked shows the time remaining", async 
   await createSlips(user, [1]);
   await freezeTime(page);
   await openAppAsUser(page, user, "/milestone/72h");
-  await expect(shown(page, "This one opens in 2 d.")).toBeVisible();
+  await expect(shown(page, "This one opens in 2 days.")).toBeVisible();
   await expect(shown(page, "Where this comes from")).toBeHidden();
 });
 

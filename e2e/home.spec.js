@@ -20,7 +20,7 @@ test("Home opens from the phone's own copy, keeps counting and explains its sums
   await page.clock.setFixedTime(Date.parse(quitAt) + 3.5 * DAY_MS);
   await expect(button(page, "5,040 minutes")).toBeVisible();
   await button(page, "$210.00 saved").click();
-  await expect(page.getByRole("dialog")).toContainText("$60.00 a day for the 3 d 12 h");
+  await expect(page.getByRole("dialog")).toContainText("$60.00 a day for the 3 days and 12 hours");
 });
 
 test("after ten slips the savings rest at nothing, with a way forward", async ({ page }) => {

@@ -51,7 +51,7 @@ test("retaking the test shows the change in score", async ({ page }) => {
   await openAppAsUser(page, user, PLAN_PATH);
   await button(page, "Retake the test").click();
   await answerQuestions(page);
-  await button(page, "Save my plan").click();
+  await button(page, "Update my plan").click();
 
   await expect.poll(async () => (await user.call("GET", "/sync")).testResults).toHaveLength(2);
   const { testResults } = await user.call("GET", "/sync");

@@ -47,6 +47,21 @@ test("a quit date 115 days back at 10 a day shows 1,150.00 and unlocks 3 months"
   await expect(button(page, /9 months/)).toBeHidden();
 });
 
+test("a new currency is saved only with a new price for the savings goal", async ({ page }) => {
+  const user = await createMember();
+  await user.call("PUT", "/plan", { goal: { name: "A piano", price: 1250 } });
+  await openAppAsUser(page, user, "/settings/cost");
+  await button(page, /^Currency/).click();
+  await page.getByRole("radio", { name: /^EUR/ }).click();
+  await button(page, "Save").click();
+  await expect(page.getByText("Your savings goal needs a price")).toBeVisible();
+  await page.getByLabel("Price in EUR").fill("1100");
+  await button(page, "Save").click();
+  await expect
+    .poll(() => user.call("GET", "/sync"))
+    .toMatchObject({ plan: { goal: { price: 1100 } }, profile: { currency: "EUR" } });
+});
+
 test("restarting from today records the earlier attempt", async ({ page }) => {
   const quitAt = daysAgo(10);
   const user = await createMember({ quitAt });

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { commit } from "../state/outbox";
+import { commitAll } from "../state/outbox";
 import { readSynced } from "../state/synced";
 import { useAction } from "./useAction";
 import { useDiscardGuard } from "./useDiscardGuard";
@@ -11,9 +11,10 @@ export function useInitialProfile() {
 
 /**
  * Saves the `values` that differ from `profile` if `validate()` returns true, and asks for
- * confirmation before the screen closes with unsaved changes.
+ * confirmation before the screen closes with unsaved changes. `additionalWrites` are outbox
+ * `[kind, payload]` pairs that are committed atomically with the profile.
  */
-export function useProfileEditor(profile, values, validate) {
+export function useProfileEditor(profile, values, validate, additionalWrites = []) {
   const changes = Object.entries(values).filter(
     ([field, value]) => JSON.stringify(value) !== JSON.stringify(profile[field]),
   );
@@ -21,7 +22,9 @@ export function useProfileEditor(profile, values, validate) {
 
   const saveAction = useAction(async () => {
     if (!validate()) return;
-    if (changes.length > 0) await commit("saveProfile", Object.fromEntries(changes));
+    if (changes.length > 0) {
+      await commitAll([["saveProfile", Object.fromEntries(changes)], ...additionalWrites]);
+    }
     leaveScreen();
   });
 

@@ -3,7 +3,10 @@ import { TEXT_LIMITS } from "@leeward/rules/limits";
 import { readDailyUnits, readPrice } from "@leeward/rules/quitSetup";
 import { useState } from "react";
 import { t } from "../locales";
+import { useSynced } from "../state/synced";
+import { ExplainedError } from "../utils/faults";
 import { useAmountField } from "./useAmountField";
+import { useGoalPriceField } from "./useGoalPriceField";
 import { useInitialProfile, useProfileEditor } from "./useProfileEditor";
 import { useTextField } from "./useTextField";
 
@@ -35,16 +38,36 @@ export function useAmountForm() {
   return { editor, products: profile.products, units };
 }
 
+/** `goal` is the savings goal while a new `currency` requires a new price for it, otherwise null. */
 export function useCostForm() {
   const profile = useInitialProfile();
+  const plan = useSynced("plan");
   const cost = useAmountField(readPrice, profile.costPerDay);
   const [currency, setCurrency] = useState(profile.currency);
+  const goalPriceField = useGoalPriceField(null);
+  const goal = currency === profile.currency ? null : plan.goal;
+
+  function validateAmounts() {
+    // The price field can be outside the viewport, so the error is also shown at the Save button.
+    if (goal && !goalPriceField.check()) throw new ExplainedError(t("settings.cost.goalError"));
+    return cost.check();
+  }
+
   const editor = useProfileEditor(
     profile,
     { costPerDay: cost.value ?? null, currency },
-    cost.check,
+    validateAmounts,
+    goal ? [["savePlan", { goal: { ...goal, price: goalPriceField.value } }]] : [],
   );
-  return { cost, currency, editor, setCurrency };
+  return {
+    cost,
+    currency,
+    editor,
+    goal,
+    goalPriceField,
+    savedCurrency: profile.currency,
+    setCurrency,
+  };
 }
 
 export function useNameForm() {

@@ -11,6 +11,7 @@ export function useResult() {
   const stage = useStage();
   const [draft, setDraft] = useState(() => readLocal(testDraft));
   const { answers, chart } = draft;
+  const isRetake = stage === "member";
   const complete = isTestComplete(answers);
 
   useEffect(() => {
@@ -26,9 +27,9 @@ export function useResult() {
       return;
     }
     await saveResult(draft);
-    if (stage === "member") router.dismissTo("/journey?view=plan");
+    if (isRetake) router.dismissTo("/journey?view=plan");
     await saveLocal(testDraft, null);
   });
 
-  return { chart, result: complete ? scoreTest(answers) : null, save };
+  return { chart, isRetake, result: complete ? scoreTest(answers) : null, save };
 }

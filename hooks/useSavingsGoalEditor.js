@@ -1,8 +1,7 @@
-import { MAX_GOAL_PRICE, TEXT_LIMITS } from "@leeward/rules/limits";
-import { readPrice } from "@leeward/rules/quitSetup";
+import { TEXT_LIMITS } from "@leeward/rules/limits";
 import { useState } from "react";
 import { readSynced, useSynced } from "../state/synced";
-import { useAmountField } from "./useAmountField";
+import { useGoalPriceField } from "./useGoalPriceField";
 import { usePlanEditor } from "./usePlanEditor";
 import { useTextField } from "./useTextField";
 
@@ -11,7 +10,7 @@ export function useSavingsGoalEditor() {
   const [goal] = useState(() => readSynced("plan").goal);
   const { currency } = useSynced("profile");
   const nameField = useTextField(goal?.name ?? "", TEXT_LIMITS.goalName);
-  const priceField = useAmountField(parseGoalPrice, goal?.price ?? null);
+  const priceField = useGoalPriceField(goal?.price ?? null);
   const [initialPriceText] = useState(priceField.input.value);
 
   function getChanges() {
@@ -27,9 +26,4 @@ export function useSavingsGoalEditor() {
     removalChanges: { goal: null },
   });
   return { currency, editor, isRemovable: Boolean(goal), nameField, priceField };
-}
-
-function parseGoalPrice(text, locale) {
-  const result = readPrice(text, locale, MAX_GOAL_PRICE);
-  return result.value === 0 ? { fault: "priceZero" } : result;
 }

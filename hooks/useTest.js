@@ -5,6 +5,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { t } from "../locales";
 import { saveLocal, useLocal } from "../state/local";
+import { useStage } from "../state/stage";
 import { testDraft } from "../state/test";
 import { formatWholeMoney } from "../utils/format";
 import { goBack } from "../utils/navigation";
@@ -16,6 +17,7 @@ import { useHaptics } from "./useHaptics";
 
 export function useTest() {
   const { answers } = useLocal(testDraft);
+  const isRetake = useStage() === "member";
   const tap = useHaptics();
   const [index, setIndex] = useState(() => firstUnanswered(answers));
   const { id, options } = QUESTIONS[index];
@@ -40,6 +42,7 @@ export function useTest() {
     answer,
     back,
     number: index + 1,
+    onClose: isRetake ? goBack : null,
     question: {
       chosen: answers[id],
       hint: tForProducts(`test.questions.${id}.hint`, products),

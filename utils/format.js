@@ -58,11 +58,21 @@ export function formatPercent(share) {
 
 /** The two largest units, less any that is zero: "10 d 9 h", "11 h", "6 h 52 min", "0 min". */
 export function formatDuration(totalMinutes) {
+  return formatDurationParts(totalMinutes, "common.duration").join(" ");
+}
+
+/** formatDuration for use in a sentence: "10 days and 9 hours", "1 minute". */
+export function formatLongDuration(totalMinutes) {
+  const parts = formatDurationParts(totalMinutes, "common.longDuration");
+  return parts.join(t("common.longDuration.separator"));
+}
+
+function formatDurationParts(totalMinutes, scope) {
   const days = Math.floor(totalMinutes / DAY_MINUTES);
   const hours = Math.floor((totalMinutes % DAY_MINUTES) / 60);
   const minutes = Math.floor(totalMinutes % 60);
   const parts = Object.entries(days > 0 ? { days, hours } : { hours, minutes })
     .filter(([, count]) => count > 0)
-    .map(([unit, count]) => t(`common.duration.${unit}`, { count }));
-  return parts.join(" ") || t("common.duration.minutes", { count: 0 });
+    .map(([unit, count]) => t(`${scope}.${unit}`, { count }));
+  return parts.length > 0 ? parts : [t(`${scope}.minutes`, { count: 0 })];
 }

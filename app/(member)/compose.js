@@ -1,6 +1,6 @@
 import { CommunityRules, PostForm } from "../../components/community";
 import { CrisisWordingHelplines } from "../../components/helplines";
-import { Button, ErrorText, Notice, PageHeader, Screen } from "../../components/ui";
+import { ActionButton, Button, ErrorText, Notice, PageHeader, Screen } from "../../components/ui";
 import { useComposer } from "../../hooks/useComposer";
 import { useHelplines } from "../../hooks/useHelplines";
 import { t } from "../../locales";
@@ -22,14 +22,7 @@ export default function ComposeScreen() {
 
   if (!hasAcceptedRules) {
     return (
-      <Screen
-        footer={
-          <>
-            <ErrorText>{acceptRules.error}</ErrorText>
-            <Button label={t("community.rules.accept")} onPress={acceptRules.run} />
-          </>
-        }
-      >
+      <Screen footer={<ActionButton action={acceptRules} label={t("community.rules.accept")} />}>
         <CommunityRules contactEmail={contactEmail} />
       </Screen>
     );

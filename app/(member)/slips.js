@@ -6,7 +6,7 @@ import {
   SlipList,
   SlipTimePicker,
 } from "../../components/slips";
-import { BackButton, Button, ConfirmSheet, PageHeader } from "../../components/ui";
+import { Button, ConfirmSheet, PageHeader } from "../../components/ui";
 import { useSlipForm } from "../../hooks/useSlipForm";
 import { useSlipList } from "../../hooks/useSlipList";
 import { t } from "../../locales";
@@ -26,12 +26,17 @@ export default function SlipsScreen() {
           )
         }
         error={save.error}
-        header={<BackButton />}
+        header={
+          <PageHeader
+            back
+            subtitle={confirmation || helplines.need ? null : t("slips.subtitle")}
+            title={t(confirmation ? "slips.logged.title" : "slips.title")}
+          />
+        }
         helplines={helplines}
         // A new key resets the scroll offset, which reveals the confirmation.
         key={confirmation ? "confirmation" : "form"}
       >
-        <PageHeader subtitle={t("slips.subtitle")} title={t("slips.title")} />
         {confirmation ? (
           <SlipConfirmation {...confirmation} />
         ) : (

@@ -1,14 +1,11 @@
+import { inhalesSmoke } from "@leeward/rules/choices";
 import { t } from "../../locales";
 import { tForProducts } from "../../utils/productWords";
 import { Button, ErrorText, Sheet, Text } from "../ui";
 
 export function ClosingQuestion({ answer, onClose, onSkip, products }) {
-  const smokesAndVapes = products.length > 1 && products.includes("vape");
-  const title = smokesAndVapes
-    ? t("crisis.question.titleWithVape")
-    : tForProducts("crisis.question.title", products);
   return (
-    <Sheet onClose={onClose} title={title}>
+    <Sheet onClose={onClose} title={getQuestion(products)}>
       <Text tone="secondary">{t("crisis.question.body")}</Text>
       <ErrorText>{answer.error}</ErrorText>
       <Button
@@ -24,4 +21,11 @@ export function ClosingQuestion({ answer, onClose, onSkip, products }) {
       <Button label={t("crisis.question.skip")} onPress={onSkip} variant="quiet" />
     </Sheet>
   );
+}
+
+function getQuestion(products) {
+  if (products.length > 1 && products.includes("vape")) {
+    return t(`crisis.question.titleWithVape.${inhalesSmoke(products) ? "smoke" : "noSmoke"}`);
+  }
+  return tForProducts("crisis.question.title", products);
 }

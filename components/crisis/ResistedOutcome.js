@@ -3,7 +3,7 @@ import Check from "lucide-react-native/icons/check";
 import Mic from "lucide-react-native/icons/mic";
 import { View } from "react-native";
 import { t } from "../../locales";
-import { formatDuration, formatNumber } from "../../utils/format";
+import { formatLongDuration, formatNumber } from "../../utils/format";
 import { goBack } from "../../utils/navigation";
 import { Button, Divider, Screen, Text } from "../ui";
 import { CenteredContent } from "./CenteredContent";
@@ -32,7 +32,7 @@ export function ResistedOutcome({ summary: { freeMinutes, hasMessage, resistedCo
         <Divider />
         {freeMinutes > 0 ? (
           <Text centered tone="secondary">
-            {t("crisis.resisted.freeTime", { time: formatDuration(freeMinutes) })}
+            {t("crisis.resisted.freeTime", { time: formatLongDuration(freeMinutes) })}
           </Text>
         ) : null}
         {hasMessage ? null : (

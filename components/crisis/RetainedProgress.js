@@ -9,7 +9,7 @@ export function RetainedProgress({ currency, freeMinutes, money, resistedCount, 
     { amount: freeMinutes, name: "freeTime", value: formatDuration(freeMinutes) },
     { amount: money, name: "money", value: formatMoney(money, currency) },
     { amount: resistedCount, name: "resistedCount", value: formatNumber(resistedCount) },
-    { amount: streak, name: "streak", value: t("crisis.slipped.days", { count: streak }) },
+    { amount: streak, name: "streak", value: t("common.longDuration.days", { count: streak }) },
   ].filter(({ amount }) => amount >= 1);
 
   if (figures.length === 0) return null;

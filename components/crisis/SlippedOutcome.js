@@ -1,7 +1,7 @@
 import { t } from "../../locales";
 import { HelplineButton } from "../helplines";
 import { NoteField, NoteScreen } from "../slips";
-import { Button, ErrorText, Inline, Mark, PageHeader } from "../ui";
+import { ActionButton, Button, Inline, Mark, PageHeader } from "../ui";
 import { RetainedProgress } from "./RetainedProgress";
 
 export function SlippedOutcome({ field, helplines, onDiscardNote, save, summary, undo }) {
@@ -35,8 +35,7 @@ export function SlippedOutcome({ field, helplines, onDiscardNote, save, summary,
       />
       <RetainedProgress {...summary} />
       <NoteField {...field} />
-      <ErrorText>{undo.error}</ErrorText>
-      <Button label={t("crisis.slipped.undo")} onPress={undo.run} variant="quiet" />
+      <ActionButton action={undo} label={t("crisis.slipped.undo")} variant="quiet" />
     </NoteScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { LIFE_MINUTES_PER_UNIT } from "@leeward/rules/progress";
 import { router } from "expo-router";
 import { t } from "../../locales";
-import { formatDate, formatDuration, formatMoney, formatPercent } from "../../utils/format";
+import { formatDate, formatLongDuration, formatMoney, formatPercent } from "../../utils/format";
 import { Button, Sheet, Text } from "../ui";
 
 const EXPLAINERS = { life: explainLife, minutes: explainMinutes, money: explainMoney };
@@ -39,14 +39,14 @@ function explainMoney({ moneyMinutes, moneyShare, slipCount }, { costPerDay, cur
     cost: formatMoney(costPerDay, currency),
     count: slipCount,
     share: formatPercent(moneyShare),
-    time: formatDuration(moneyMinutes),
+    time: formatLongDuration(moneyMinutes),
   });
 }
 
 function explainLife({ minutes }, { dailyUnits, products }) {
   return t(products.includes("cigarette") ? "home.sums.life.cigarettes" : "home.sums.life.other", {
     each: LIFE_MINUTES_PER_UNIT,
-    time: formatDuration(minutes),
+    time: formatLongDuration(minutes),
     units: dailyUnits,
   });
 }

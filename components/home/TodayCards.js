@@ -28,7 +28,7 @@ export function TodayCards({ countdownMinutes, messageCount, nextMilestone, prod
         icon={Mic}
         title={t("home.message.title")}
       />
-      <LinkCard href="/slips" icon={PenLine} {...t("home.slip")} />
+      {countdownMinutes > 0 ? null : <LinkCard href="/slips" icon={PenLine} {...t("home.slip")} />}
     </>
   );
 }

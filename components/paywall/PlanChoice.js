@@ -1,10 +1,11 @@
 import { t } from "../../locales";
 import { formatMoney } from "../../utils/format";
 import { Option, OptionGroup, Text } from "../ui";
+import { formatPlanPrice } from "./formatPlanPrice";
 
 const WEEKS_A_YEAR = 52;
 
-export function PlanChoice({ chosen, onChoose, plans }) {
+export function PlanChoice({ onSelect, plans, selectedPlan }) {
   return (
     <>
       <OptionGroup label={t("paywall.choose")}>
@@ -14,19 +15,15 @@ export function PlanChoice({ chosen, onChoose, plans }) {
               price: formatMoney(plan.price / WEEKS_A_YEAR, plan.currency),
             })}
             key={plan.id}
-            label={`${t(`paywall.plans.${plan.id}.name`)} · ${priceOf(plan)}`}
-            onPress={() => onChoose(plan.id)}
-            selected={plan === chosen}
+            label={`${t(`paywall.plans.${plan.id}.name`)} · ${formatPlanPrice(plan)}`}
+            onPress={() => onSelect(plan.id)}
+            selected={plan === selectedPlan}
           />
         ))}
       </OptionGroup>
       <Text tone="faint" variant="label">
-        {t("paywall.renewal", { price: priceOf(chosen) })}
+        {t("paywall.renewal", { price: formatPlanPrice(selectedPlan) })}
       </Text>
     </>
   );
-}
-
-function priceOf({ currency, id, price }) {
-  return t(`paywall.plans.${id}.price`, { price: formatMoney(price, currency) });
 }

@@ -1,3 +1,4 @@
 export { Benefits } from "./Benefits";
 export { PaywallLinks } from "./PaywallLinks";
 export { PlanChoice } from "./PlanChoice";
+export { SubscribeButton } from "./SubscribeButton";

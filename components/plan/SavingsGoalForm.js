@@ -1,14 +1,10 @@
 import { useRef } from "react";
 import { t } from "../../locales";
-import { formatMoney } from "../../utils/format";
 import { Field } from "../ui";
+import { GoalPriceField } from "./GoalPriceField";
 
 export function SavingsGoalForm({ currency, nameField, priceField }) {
   const priceInputRef = useRef(null);
-  // The formatted value shows how an ambiguous input such as "1,250" was parsed.
-  const priceHint = priceField.value
-    ? t("progress.goal.priceHint", { price: formatMoney(priceField.value, currency) })
-    : null;
   return (
     <>
       <Field
@@ -19,14 +15,7 @@ export function SavingsGoalForm({ currency, nameField, priceField }) {
         submitBehavior="submit"
         {...nameField.fieldProps}
       />
-      <Field
-        enterKeyHint="done"
-        hint={priceHint}
-        inputMode="decimal"
-        label={t("progress.goal.priceLabel", { currency })}
-        ref={priceInputRef}
-        {...priceField.input}
-      />
+      <GoalPriceField currency={currency} field={priceField} ref={priceInputRef} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+export { GoalPriceField } from "./GoalPriceField";
 export { PlanEditor } from "./PlanEditor";
 export { PlanView } from "./PlanView";
 export { ReadyChecklist } from "./ReadyChecklist";

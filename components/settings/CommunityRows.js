@@ -10,7 +10,7 @@ export function CommunityRows({ displayName, staff }) {
         href="/settings/name"
         value={displayName ?? t("settings.name.unset")}
       />
-      <LinkRow label={t("settings.blocked")} href="/settings/blocked" />
+      <LinkRow label={t("community.blocks.title")} href="/settings/blocked" />
       {staff ? <LinkRow label={t("settings.moderation")} href="/moderation" /> : null}
     </RowGroup>
   );

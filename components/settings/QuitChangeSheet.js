@@ -1,8 +1,7 @@
 import { MINUTE_MS } from "@leeward/rules/time";
 import { t } from "../../locales";
-import { formatDate, formatDuration } from "../../utils/format";
-import { Option, OptionGroup } from "../ui";
-import { ConfirmSheet } from "./ConfirmSheet";
+import { formatDate, formatLongDuration } from "../../utils/format";
+import { ConfirmSheet, Option, OptionGroup } from "../ui";
 
 /** `endedAttempt` is the attempt that the new quit date would end, or null. */
 export function QuitChangeSheet({
@@ -26,7 +25,9 @@ export function QuitChangeSheet({
         <OptionGroup label={t("settings.quitDate.reason")}>
           <Option
             detail={t("settings.quitDate.restartDetail", {
-              duration: formatDuration((endedAttempt.endedAt - endedAttempt.startedAt) / MINUTE_MS),
+              duration: formatLongDuration(
+                (endedAttempt.endedAt - endedAttempt.startedAt) / MINUTE_MS,
+              ),
             })}
             label={t("settings.quitDate.restart")}
             onPress={() => onCorrectionChange(false)}

@@ -1,16 +1,18 @@
 import Check from "lucide-react-native/icons/check";
 import { t } from "../../locales";
-import { formatDuration } from "../../utils/format";
+import { formatLongDuration } from "../../utils/format";
 import { Button, Notice } from "../ui";
 
-export function SlipConfirmation({ onLogAnother, progress: { countdownMinutes, minutes } }) {
-  const body =
-    countdownMinutes > 0
-      ? t("slips.logged.beforeQuit")
-      : t("slips.logged.timer", { count: minutes, time: formatDuration(minutes) });
+export function SlipConfirmation({ onLogAnother, progress }) {
   return (
-    <Notice body={body} icon={Check} title={t("slips.logged.title")}>
+    <Notice body={describeTimer(progress)} icon={Check}>
       <Button compact label={t("slips.logged.another")} onPress={onLogAnother} variant="outline" />
     </Notice>
   );
+}
+
+function describeTimer({ countdownMinutes, minutes }) {
+  if (countdownMinutes > 0) return t("slips.logged.beforeQuit");
+  if (minutes === 0) return t("slips.logged.timerStart");
+  return t("slips.logged.timer", { time: formatLongDuration(minutes) });
 }

@@ -1,9 +1,10 @@
+import X from "lucide-react-native/icons/x";
 import { StyleSheet, View } from "react-native";
 import { t } from "../../locales";
 import { space } from "../../src/design";
-import { BackButton, Meter, Text } from "../ui";
+import { BackButton, IconButton, Meter, Text } from "../ui";
 
-export function TestProgress({ number, onBack, total }) {
+export function TestProgress({ number, onBack, onClose, total }) {
   return (
     <View style={styles.row}>
       <BackButton onPress={onBack} />
@@ -11,6 +12,7 @@ export function TestProgress({ number, onBack, total }) {
       <Text tone="faint" variant="label">
         {t("test.position", { number, total })}
       </Text>
+      {onClose ? <IconButton icon={X} label={t("common.close")} onPress={onClose} /> : null}
     </View>
   );
 }

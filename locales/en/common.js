@@ -19,6 +19,12 @@ export const common = {
     minutes: "%{count} min",
     seconds: "%{count} s",
   },
+  longDuration: {
+    days: { one: "1 day", other: "%{count} days" },
+    hours: { one: "1 hour", other: "%{count} hours" },
+    minutes: { one: "1 minute", other: "%{count} minutes" },
+    separator: " and ",
+  },
   faults: {
     barred: "This account can't post at the moment.",
     code_not_accepted: "Code not accepted. Check the digits, or ask for a new code.",

@@ -133,7 +133,7 @@ export const crisis = {
   },
   question: {
     title: { any: "Did you smoke?", heated: "Did you use a stick?", vape: "Did you vape?" },
-    titleWithVape: "Did you smoke or vape?",
+    titleWithVape: { noSmoke: "Did you vape or use a stick?", smoke: "Did you smoke or vape?" },
     body: "Either answer is welcome here.",
     no: "No",
     yes: "Yes",
@@ -154,7 +154,6 @@ export const crisis = {
     money: "saved so far",
     resistedCount: { one: "craving passed", other: "cravings passed" },
     streak: "check-in streak",
-    days: { one: "1 day", other: "%{count} days" },
     undo: "Undo, it wasn't a slip",
     discardNote: "Leave without the note",
   },

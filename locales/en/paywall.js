@@ -3,6 +3,7 @@ export const paywall = {
   title: "Steady help, every day",
   intro: "One subscription opens all of Leeward.",
   lapsed: "Your subscription has ended. Your progress is safe, and it has kept counting.",
+  includesTitle: "What's included",
   includes: [
     "Crisis support in one touch, also offline",
     "Your plan, progress and health journey",

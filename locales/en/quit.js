@@ -7,6 +7,7 @@ export const quit = {
   later: "A later day",
   laterDetail: "Within the next 30 days",
   usageTitle: "What you're leaving behind",
+  usageSummary: "Based on %{units} a day, costing %{cost}",
   units: {
     any: "Times a day, all together",
     cigarette: "Cigarettes a day",

@@ -6,7 +6,6 @@ export const settings = {
     community: "Community",
     quit: "Your quit",
   },
-  blocked: "Blocked members",
   haptics: "Haptics",
   moderation: "Moderation",
   notifications: "Notifications",
@@ -25,6 +24,9 @@ export const settings = {
   },
   cost: {
     subtitle: "Money saved is worked out from this, all the way back to your quit date.",
+    goalTitle: "Your savings goal",
+    goalBody: "“%{name}” was set at %{price}. What does it cost in the new currency?",
+    goalError: "Your savings goal needs a price in the new currency.",
   },
   name: {
     title: "Display name",

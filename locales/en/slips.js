@@ -17,11 +17,8 @@ export const slips = {
   },
   logged: {
     title: "Slip logged",
-    timer: {
-      zero: "Your timer starts from here. Your streak and the time before this stay yours.",
-      one: "Your timer stands at one minute. Your streak stays yours.",
-      other: "Your timer stands at %{time}. Your streak stays yours.",
-    },
+    timerStart: "Your timer starts from here. Your streak and the time before this stay yours.",
+    timer: "Your timer stands at %{time}. Your streak stays yours.",
     beforeQuit: "Your quit date is still ahead, so your counters stay as they are.",
     another: "Log another",
   },

@@ -163,5 +163,6 @@ export const test = {
     byRules: "From your answers",
     localSummary: "We'll plan for %{first} and %{second} first, since they pull hardest.",
     save: "Save my plan",
+    retake: { save: "Update my plan", title: "This is where you are now" },
   },
 };

@@ -1,7 +1,7 @@
 import { Redirect } from "expo-router";
 import { MedicinesNote } from "../../../components/quit";
 import { QuitChangeSheet } from "../../../components/settings";
-import { Button, DayPicker, ErrorText, PageHeader, Screen } from "../../../components/ui";
+import { ActionButton, DayPicker, PageHeader, Screen } from "../../../components/ui";
 import { useQuitChange } from "../../../hooks/useQuitChange";
 import { t } from "../../../locales";
 import { formatDate } from "../../../utils/format";
@@ -15,14 +15,7 @@ export default function QuitChangeScreen() {
       ? t("settings.quitDate.useToday")
       : t("settings.quitDate.use", { date: formatDate(picker.value, "date") });
   return (
-    <Screen
-      footer={
-        <>
-          <ErrorText>{requestChange.error}</ErrorText>
-          <Button label={label} onPress={requestChange.run} />
-        </>
-      }
-    >
+    <Screen footer={<ActionButton action={requestChange} label={label} />}>
       <PageHeader
         back
         subtitle={t("settings.quitDate.current", { date: formatDate(quitAt, "date") })}

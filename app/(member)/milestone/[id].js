@@ -4,7 +4,7 @@ import { MilestoneExplanation } from "../../../components/health";
 import { PageHeader, Screen, StateMessage } from "../../../components/ui";
 import { useMilestones } from "../../../hooks/useMilestones";
 import { t } from "../../../locales";
-import { formatDuration } from "../../../utils/format";
+import { formatLongDuration } from "../../../utils/format";
 import { milestoneWords } from "../../../utils/milestoneWords";
 
 export default function MilestoneScreen() {
@@ -21,7 +21,7 @@ export default function MilestoneScreen() {
         <MilestoneExplanation id={id} products={products} reachedAt={milestone.reachedAt} />
       ) : (
         <StateMessage
-          body={t("journey.health.lockedBody", { left: formatDuration(milestone.minutesLeft) })}
+          body={t("journey.health.lockedBody", { left: formatLongDuration(milestone.minutesLeft) })}
           icon={Lock}
           title={t("journey.health.lockedTitle")}
         />
