@@ -3,12 +3,12 @@ import { ErrorText, Screen } from "../components/ui";
 import { useTest } from "../hooks/useTest";
 
 export default function TestScreen() {
-  const { answer, back, number, onClose, question, total } = useTest();
+  const { answer, number, onBack, onClose, question, total } = useTest();
   return (
     // The key starts each question at the top of the page.
     <Screen
       key={number}
-      top={<TestProgress number={number} onBack={back} onClose={onClose} total={total} />}
+      top={<TestProgress number={number} onBack={onBack} onClose={onClose} total={total} />}
     >
       <ErrorText>{answer.error}</ErrorText>
       <Question onAnswer={answer.run} {...question} />

@@ -12,13 +12,13 @@ export function useResult() {
   const [draft, setDraft] = useState(() => readLocal(testDraft));
   const { answers, chart } = draft;
   const isRetake = stage === "member";
-  const complete = isTestComplete(answers);
+  const isComplete = isTestComplete(answers);
 
   useEffect(() => {
-    if (complete && !chart) {
+    if (isComplete && !chart) {
       fetchChart(answers).then((fetched) => setDraft({ answers, chart: fetched }));
     }
-  }, [answers, chart, complete]);
+  }, [answers, chart, isComplete]);
 
   const save = useAction(async () => {
     if (stage === "guest") {
@@ -31,5 +31,5 @@ export function useResult() {
     await saveLocal(testDraft, null);
   });
 
-  return { chart, isRetake, result: complete ? scoreTest(answers) : null, save };
+  return { chart, isRetake, result: isComplete ? scoreTest(answers) : null, save };
 }

@@ -18,13 +18,13 @@ import { useHaptics } from "./useHaptics";
 export function useTest() {
   const { answers } = useLocal(testDraft);
   const isRetake = useStage() === "member";
-  const tap = useHaptics();
+  const playHaptic = useHaptics();
   const [index, setIndex] = useState(() => firstUnanswered(answers));
   const { id, options } = QUESTIONS[index];
   const products = chosenOption(answers, "products")?.products ?? [];
 
   const answer = useAction(async (optionId) => {
-    tap();
+    playHaptic();
     if (optionId !== answers[id]) {
       await saveLocal(testDraft, { answers: { ...answers, [id]: optionId }, chart: null });
     }
@@ -32,16 +32,16 @@ export function useTest() {
     else router.navigate("/result");
   });
 
-  function back() {
+  function handleBack() {
     if (index > 0) setIndex(index - 1);
     else goBack();
   }
-  useBackButton(back, index > 0);
+  useBackButton(handleBack, index > 0);
 
   return {
     answer,
-    back,
     number: index + 1,
+    onBack: handleBack,
     onClose: isRetake ? goBack : null,
     question: {
       chosen: answers[id],

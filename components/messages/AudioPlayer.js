@@ -3,7 +3,6 @@ import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from "expo-au
 import { useKeepAwake } from "expo-keep-awake";
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
-
 import { PLAYBACK_AUDIO_MODE } from "../../constants/audioMode";
 import { t } from "../../locales";
 import { space } from "../../src/design";
@@ -13,7 +12,7 @@ import { PlayButton } from "./PlayButton";
 import { PlayPosition } from "./PlayPosition";
 import { usePlayback } from "./usePlayback";
 
-export function AudioPlayer({ active, durationSec, onEnd, onError, startAfterSec, uri }) {
+export function AudioPlayer({ active, durationSec, onError, startAfterSec, uri }) {
   const player = useAudioPlayer({ uri });
   const { playing: isPlaying } = useAudioPlayerStatus(player);
   const playback = usePlayback(player, { active, isPlaying, startAfterSec });
@@ -29,7 +28,6 @@ export function AudioPlayer({ active, durationSec, onEnd, onError, startAfterSec
     if (!didJustFinish) return;
     player.pause();
     player.seekTo(0);
-    onEnd?.();
   });
 
   return (

@@ -1,6 +1,5 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { useState } from "react";
-
 import { t } from "../../locales";
 import { Loading, Notice } from "../ui";
 import { AudioPlayer } from "./AudioPlayer";
@@ -8,10 +7,10 @@ import { VideoPlayer } from "./VideoPlayer";
 
 /**
  * Plays a `message` returned by usePlayable. With `startAfterSec`, playback starts after that
- * countdown unless the user pauses first. `active={false}` pauses both. `onEnd` is called when
- * playback completes, and `onError` when the file cannot be decoded.
+ * countdown unless the user pauses first. `active={false}` pauses both. `onError` is called when
+ * the file cannot be decoded.
  */
-export function MessagePlayer({ active, message, onEnd, onError, startAfterSec }) {
+export function MessagePlayer({ active, message, onError, startAfterSec }) {
   const [failedUri, setFailedUri] = useState(null);
   const { durationSec, fileUri, kind } = message;
   const Player = kind === "video" ? VideoPlayer : AudioPlayer;
@@ -30,7 +29,6 @@ export function MessagePlayer({ active, message, onEnd, onError, startAfterSec }
       active={active}
       durationSec={durationSec}
       key={fileUri}
-      onEnd={onEnd}
       onError={handleError}
       startAfterSec={startAfterSec}
       uri={fileUri}

@@ -1,7 +1,6 @@
 import { useEvent, useEventListener } from "expo";
 import { useVideoPlayer, VideoView } from "expo-video";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-
 import { useStyles } from "../../context/ThemeContext";
 import { radius, space } from "../../src/design";
 import { PlayButton } from "./PlayButton";
@@ -17,7 +16,7 @@ function configurePlayer(player) {
   player.audioMixingMode = "doNotMix";
 }
 
-export function VideoPlayer({ active, durationSec, onEnd, onError, startAfterSec, uri }) {
+export function VideoPlayer({ active, durationSec, onError, startAfterSec, uri }) {
   const styles = useStyles(buildStyles);
   const { height } = useWindowDimensions();
   const player = useVideoPlayer(uri, configurePlayer);
@@ -28,7 +27,6 @@ export function VideoPlayer({ active, durationSec, onEnd, onError, startAfterSec
   useEventListener(player, "playToEnd", () => {
     player.pause();
     player.seekBy(-player.currentTime);
-    onEnd?.();
   });
 
   return (

@@ -3,7 +3,6 @@ export const common = {
   back: "Back",
   cancel: "Cancel",
   close: "Close",
-  continue: "Continue",
   delete: "Delete",
   done: "Done",
   gotIt: "Got it",
