@@ -65,7 +65,7 @@ export const SIGNS = {
     daran|darüber|beschlossen|entschieden|geplant $? .. zu|wie_ich @die
     erlös* mich .. leid*|qual*, @wishing|hoffe ... herz .. stehen|stehenbleib*|aufhört
     je früher|eher|schneller ich sterbe|tot
-    @wishing $? es gäbe|würde mich nicht`,
+    @wishing $? es gäbe|würde mich nicht, besser ... mich nicht mehr? gäbe`,
   notLiving: `
     @want|kann .. @notAnyMore leben|existieren|am_leben|auf_dieser_welt|auf_der_welt|da_sein|hier_sein
     @want|kann .. nicht mehr? weiterleben|weiter_leben, will|möchte|mag nicht leben !@complement
@@ -128,6 +128,7 @@ export const SIGNS = {
     mir|sich .. etwas|was an|antun|anzutun|antue|antut|angetan|antu @end|könnte|werde|wird
     mir|sich .. etwas|was antun|anzutun
     mir|sich selbst|selber .. weh|wehtun|wehzutun|wehgetan|schmerz*, mir wehzutun|weh_zu_tun
+    mir .. selbst|selber wehtun|weh_tun, tabletten|pillen ... nie wieder|mehr aufwach*
     @want|drang|druck|bedürfnis|impuls|daran|dran|gedanke*|überlege|davor|davon|habe_vor|versucht ... mich|sich .. schneiden|verletzen|verbrennen
     schneide|verletze mich, absichtlich|absicht|extra .. verbrannt|geschnitten|verletzt|wehgetan
     zigarette*|kippe*|glut .. auf|an|am .. arm|haut|hand|unterarm|bein|oberschenkel|mir .. aus|ausgedrückt|ausdrücken|auszudrücken

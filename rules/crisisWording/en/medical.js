@@ -107,7 +107,7 @@ export const SIGNS = {
     bloody|red|pink .. phlegm|mucus|sputum|vomit|froth*
     bleeding|blood|nosebleed !pressure ... wont|doesnt|not|isnt|hasnt|cant .. stop*
     wont|cant|not|doesnt|hasnt stop* the? bleeding, bleeding heavily|badly|a_lot|everywhere|out
-    heavy bleeding, lot|lots|pool of blood, blood everywhere, @vomiting & coffee_grounds
+    heavy bleeding, lot|lots|pool of blood, blood everywhere, spurting|gushing & blood|knife|wound, @vomiting & coffee_grounds
     black|tarry .. stool*|poo, @pregnant & bleeding|severe_cramp*|stopped_moving|waters_broke
     @pregnant & blood|bad_cramp*|strong_cramp*|leaking|spotting|contractions|hasnt_moved|not_moving|isnt_moving|havent_felt
     blood ... when|after|every_time|whenever .. cough*, cough* ... blood|bloody !pressure
@@ -116,7 +116,7 @@ export const SIGNS = {
     stool*|poo|poop is|was|are|looks .. black|tarry|bloody`,
   pregnancy: `
     baby|bump .. hasnt|isnt|not|stopped|barely .. moved|moving|kick*
-    havent|cant|dont felt|feel .. baby .. move*|moving|kick*, my water|waters have? broke*
+    havent|cant|dont felt|feel .. baby|her|him .. move*|moving|kick*, my water|waters have? broke*
     pregnant|pregnancy & flashing_lights|blurry|blurred|seeing_spots|severe_headache|splitting_headache`,
   allergy: `
     throat|tongue|lips|lip|face|airway|throats ~ swell*|swollen|puffing_up|puffed_up

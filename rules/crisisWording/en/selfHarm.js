@@ -19,7 +19,7 @@ export const SIGNS = {
     end|ending|ends my|his|her|their own? life|existence, take|taking my|his|her|their own? life
     end|ending|ended it all, end|ending everything, end to my life, took|taken|ended my own life
     @intend|@think|close_to|date_to end|ending it|things !@complement, i end it @end
-    put an end to it_all|everything|myself
+    put|putting an end to it_all|everything|myself, put|putting an end to things !with|between
     blow|blowing my brains|head out|off, bullet in|through my head|brain|skull
     slit*|slash*|open|opening|cut|cutting|slic* my|his|her wrist*|veins|throat
     how|way id|to|would end it, attempt on my|his|her life
@@ -180,6 +180,7 @@ export const SIGNS = {
     cut|cutting|cuts|carv*|slic*|burning into? my|her|his arm|arms|thigh*|legs|skin|forearm*
     started|been|after|back_to|im|shes|hes|is|stop|relapsed|relapsed_on|relapsed_with|@think|feel_like cutting @end|again|instead|last|to_cope|at|in_secret|for_months|for_years
     @want cut @end|again|instead|so|deeper
+    $ cut again
     i|just|ive cut again|last_night|tonight|today|too_deep|deeper|instead
     make|making|made myself bleed, bang*|smash* my head .. until|on_purpose, fresh cuts
     burning|scratching|slicing|stabbing|clawing|scarring|digging .. my wrist*|arm|arms|skin|thigh*|legs|hand & lighter|bleed*|blood|helps|on_purpose|cope|relief|punish*|deserve*|cigarette*|knife|scissors

@@ -67,7 +67,7 @@ export const SIGNS = {
   bleeding: `
     sangre ~ tos|toso|tosí|tose|tosi*|toser|escup*|@vomiting|flema*|esputo
     no para|paro|deja|dejo de sangrar, sangr* .. no para|se_detiene|se_corta|cesa, hemorragia
-    sangrando mucho, @pregnant & sangr*, tos|toser|tosí|toso|tosiendo ... sangre
+    sangrando mucho, sangr* a chorros|borbotones, @pregnant & sangr*, tos|toser|tosí|toso|tosiendo ... sangre
     @pregnant & contracciones|no_se_mueve|cólicos|pierdo_líquido|perdiendo_líquido
     no siento|noto .. bebé & meses|semanas|embarazada|ayer, heces|caca negra*
     @vomiting & poso*_de_café|borra_de_café, sangre por todas|todos, perd*|pierd* sangre`,

@@ -137,6 +137,7 @@ export const SIGNS = {
     @intend beber*|tomar*|tragar* .. @liquid|lejía|lavandina|veneno|cloro|raticida
     me voy a tomar|tragar|beber todas|todo|el_frasco|la_caja|el_bote & @pills|@liquid
     si tuviera una|un pistola|arma, voy a saltar|tirarme|lanzarme $
+    azotea|puente|balcón ... pensar|pienso|pensando en tirarme|lanzarme|aventarme
     tirarme|lanzarme|aventarme|ponerme .. delante|frente|debajo|a .. camión|coche|carro|autobús|río
     meterme al|en_el mar y no, no .. razón|razones|motivo* para bajar*|no_saltar|no_tirarme
     si me pongo|pego|como|tomo todos|toda .. parches|chicles|caja
