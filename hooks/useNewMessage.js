@@ -8,6 +8,7 @@ import { currentAccountId } from "../state/accountStore";
 import { keepMessage, useMessages } from "../state/messages";
 import { useAction } from "./useAction";
 import { useBackButton } from "./useBackButton";
+import { useConfirmation } from "./useConfirmation";
 import { usePlayable } from "./usePlayable";
 import { useRecorder } from "./useRecorder";
 import { useTextField } from "./useTextField";
@@ -26,8 +27,6 @@ export function useNewMessage() {
   const [recording, setRecording] = useState(() =>
     messages.some((message) => message.fileName === fileName) ? null : readTake(fileName),
   );
-  // Why the discard dialog is open: "retry" or "exit". Null while it is closed.
-  const [discardReason, setDiscardReason] = useState(null);
   const recorder = useRecorder(accountId, setRecording);
   const playableRecording = usePlayable(recording);
   const kind = recording?.kind ?? recorder.kind;
@@ -41,18 +40,17 @@ export function useNewMessage() {
     returnToList();
   });
 
-  const discardAction = useAction(async () => {
+  const discard = useConfirmation(async ({ shouldExit }) => {
     await recordings.remove(accountId, recording.fileName);
     saveAction.clearError();
     recorder.selectKind(kind);
     setRecording(null);
-    setDiscardReason(null);
-    if (discardReason === "exit") returnToList();
+    if (shouldExit) returnToList();
   });
 
   function handleBack() {
     if (phase === "recording") recorder.stopRecording();
-    else if (phase === "preview") setDiscardReason("exit");
+    else if (phase === "preview") discard.openDialog({ shouldExit: true });
     else returnToList();
   }
 
@@ -63,11 +61,8 @@ export function useNewMessage() {
     isFirstMessage: messages.length === 0,
     phase,
     previewProps: {
-      discardDialog: discardReason && {
-        action: discardAction,
-        onCancel: () => setDiscardReason(null),
-      },
-      onRetry: () => setDiscardReason("retry"),
+      discardDialog: discard.dialog,
+      onRetry: () => discard.openDialog({ shouldExit: false }),
       recording: playableRecording,
       saveAction,
       titleFieldProps: { ...titleField.fieldProps, placeholder: defaultTitle },

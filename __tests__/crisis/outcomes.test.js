@@ -31,9 +31,12 @@ test("a storage error does not interrupt the steps", async () => {
   expect(screen.getByLabelText("Step 3 of 5")).toBeOnTheScreen();
 });
 
-test("a user who only vapes is not asked about smoking", async () => {
-  await openQuestion({ products: ["vape"] });
-  expect(screen.getByText("Did you vape?")).toBeOnTheScreen();
+test.each([
+  { expected: "Did you vape?", products: ["vape"] },
+  { expected: "Did you vape or use a stick?", products: ["heated", "vape"] },
+])("a user of $products is not asked about smoking", async ({ expected, products }) => {
+  await openQuestion({ products });
+  expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
 test.each([

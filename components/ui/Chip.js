@@ -6,13 +6,13 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-/** One small choice: a radio, or a checkbox when `multiple`. */
-export function Chip({ label, multiple, selected, ...props }) {
+/** A small radio button, unless `role` overrides it. */
+export function Chip({ label, selected, ...props }) {
   const styles = useStyles(buildStyles);
   return (
     <Touchable
       aria-checked={selected}
-      role={multiple ? "checkbox" : "radio"}
+      role="radio"
       style={[styles.chip, selected && styles.selected]}
       {...props}
     >
