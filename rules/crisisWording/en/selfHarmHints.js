@@ -1,4 +1,4 @@
-import { SHARED_GRAVE_HINTS } from "../sharedSigns.js";
+import { SHARED_GRAVE_HINTS } from "../commonSigns.js";
 
 export const GRAVE = {
   ...SHARED_GRAVE_HINTS,

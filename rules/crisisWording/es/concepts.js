@@ -1,4 +1,4 @@
-// The classes that ../sharedSigns.js is written in.
+// The classes that ../commonSigns.js is written in.
 export const CONCEPTS = {
   thisWorld: `este mundo|planeta|plano !de|del, esta tierra, esta vida !de, faz de la tierra`,
   depart: `

@@ -1,4 +1,4 @@
-import { SHARED_WORDS } from "../sharedWords.js";
+import { SHARED_WORDS } from "../commonWords.js";
 import { CONCEPTS } from "./concepts.js";
 import { IDIOMS } from "./idioms.js";
 import * as medical from "./medical.js";

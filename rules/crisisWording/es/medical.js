@@ -1,4 +1,4 @@
-import { SHARED_MEDICAL_SIGNS } from "../sharedSigns.js";
+import { SHARED_MEDICAL_SIGNS } from "../commonSigns.js";
 
 export const SIGNS = {
   ...SHARED_MEDICAL_SIGNS,

@@ -1,4 +1,4 @@
-// The classes that ../sharedSigns.js is written in.
+// The classes that ../commonSigns.js is written in.
 export const CONCEPTS = {
   thisWorld: `dünyadan, hayattan, bu dünyayı|dünyada|gezegende, yeryüzünden`,
   depart: `

@@ -1,4 +1,4 @@
-import { SHARED_SELF_HARM_SIGNS } from "../sharedSigns.js";
+import { SHARED_SELF_HARM_SIGNS } from "../commonSigns.js";
 import { INDIRECT_SIGNS } from "./selfHarmIndirect.js";
 
 export const SIGNS = {
