@@ -20,11 +20,12 @@ export const HISTORY = {
   },
 };
 
-/** A deleted record is `{id, deletedAt}`, and a live one has no `deletedAt`. */
+/** A deleted `record` serializes as `{id, deletedAt}`, and any other without `deletedAt`. */
 export function describeRecord(record) {
   if (record.deletedAt === undefined) return record;
-  const { deletedAt, ...live } = record;
-  return deletedAt ? { deletedAt, id: record.id } : live;
+  // JSON omits an undefined value, and overwriting a property is faster than removing it.
+  if (record.deletedAt === null) return { ...record, deletedAt: undefined };
+  return { deletedAt: record.deletedAt, id: record.id };
 }
 
 export function notDeleted(table) {

@@ -13,27 +13,23 @@ import { afterRevision } from "./lists.js";
 const REVISIONS_PER_PAGE = 2000;
 
 const KINDS = Object.entries(HISTORY);
+const USER_COLUMNS = ["id", "authSubject", "staff", "revision", "currency", "locale", "timezone"];
+const PROFILE_COLUMNS = ["costPerDay", "dailyUnits", "displayName", "plan", "products", "quitAt"];
 
 // One statement, and so one consistent view of the account.
-const selectChanges = prepared("select_changes", (db) =>
-  db
-    .select({
-      ...columnsOf(users, [
-        "id",
-        "authSubject",
-        "staff",
-        "revision",
-        "currency",
-        "locale",
-        "timezone",
-      ]),
-      ...Object.fromEntries(KINDS.map(([name, kind]) => [name, buildChangesSubquery(db, kind)])),
-      profile: profiles,
-    })
-    .from(users)
-    .innerJoin(profiles, eq(profiles.userId, users.id))
-    .where(eq(users.id, given("userId"))),
-);
+const selectChanges = prepared("select_changes", (db) => {
+  const fields = {
+    ...columnsOf(users, USER_COLUMNS),
+    ...columnsOf(profiles, PROFILE_COLUMNS),
+    ...Object.fromEntries(KINDS.map(([name, kind]) => [name, buildChangesSubquery(db, kind)])),
+  };
+  return selectJsonRows(db, fields, (select) =>
+    select
+      .from(users)
+      .innerJoin(profiles, eq(profiles.userId, users.id))
+      .where(eq(users.id, given("userId"))),
+  );
+});
 
 export const syncRoutes = [
   { method: "get", path: "/sync", access: "signedIn", query: afterRevision, handle: getChanges },
@@ -41,8 +37,9 @@ export const syncRoutes = [
 
 async function getChanges({ caller, query: { cursor: after } }, { db }) {
   const upTo = after + REVISIONS_PER_PAGE;
-  const [row] = await selectChanges(db, { after, upTo, userId: caller.userId });
-  const user = ownRow(row);
+  const [{ rows }] = await selectChanges(db, { after, upTo, userId: caller.userId });
+  const user = ownRow(rows[0]);
+  const { currency, locale, timezone } = user;
   // A cursor beyond `user.revision` predates a restore from backup, so the sync restarts at 0.
   const lastRevision = after > user.revision ? 0 : Math.min(upTo, user.revision);
 
@@ -51,8 +48,8 @@ async function getChanges({ caller, query: { cursor: after } }, { db }) {
     cursor: encodeCursor(lastRevision),
     entitlement: describeEntitlement(caller.entitlement),
     more: lastRevision < user.revision,
-    plan: user.profile.plan,
-    profile: describeProfile(user),
+    plan: user.plan,
+    profile: describeProfile({ currency, locale, profile: user, timezone }),
   };
   for (const [name] of KINDS) changes[name] = user[name].map(describeRecord);
   return changes;
