@@ -1,4 +1,5 @@
 import { createParser } from "eventsource-parser";
+import { Agent, request as sendHttpRequest } from "undici";
 
 const WHOLE_ENDINGS = ["stop", "length"];
 const OVERFLOW = /context[ _](size|length|window)|maximum model length/i;
@@ -14,29 +15,31 @@ class ModelRefusal extends Error {
 /** The chat completions call that llama.cpp, vLLM and Ollama share. */
 export function createChatCompletions({ url, name, apiKey, stallMs }) {
   const endpoint = url.replace(/(\/v1)?\/*$/, "/v1/chat/completions");
+  const dispatcher = new Agent();
 
-  async function post(request, signal) {
-    const response = await fetch(endpoint, {
+  // Unlike fetch, undici's request follows no redirect, so a chat goes only to `url`. Its Node
+  // stream also costs less CPU time per token.
+  async function postCompletion(request, signal) {
+    const { body, statusCode } = await sendHttpRequest(endpoint, {
       body: JSON.stringify({ model: name, ...request }),
+      dispatcher,
       headers: {
         "content-type": "application/json",
         ...(apiKey && { authorization: `Bearer ${apiKey}` }),
       },
       method: "POST",
-      // A chat goes to the address in the settings and nowhere else.
-      redirect: "error",
       signal,
     });
-    if (!response.ok) throw new ModelRefusal(response.status, await response.text());
-    return response;
+    if (statusCode !== 200) throw new ModelRefusal(statusCode, await body.text());
+    return body;
   }
 
   /** The whole text of an answer that ended by itself. */
   async function complete(request, signal) {
     const watch = watchForStall(stallMs, signal);
     try {
-      const response = await post(request, watch.signal);
-      const choice = (await response.json()).choices?.[0];
+      const body = await postCompletion(request, watch.signal);
+      const choice = (await body.json()).choices?.[0];
       if (choice?.finish_reason !== "stop") throw new Error("The model's answer was cut short");
       return choice.message.content;
     } finally {
@@ -48,12 +51,12 @@ export function createChatCompletions({ url, name, apiKey, stallMs }) {
   async function* stream(request, signal) {
     const watch = watchForStall(stallMs, signal);
     try {
-      const response = await post({ ...request, stream: true }, watch.signal);
-      for await (const { data } of readEvents(response.body)) {
+      const body = await postCompletion({ ...request, stream: true }, watch.signal);
+      for await (const { data } of readEvents(body)) {
         if (data === "[DONE]") break;
         watch.restart();
         const { choices, error } = parseChunk(data);
-        if (error) throw new ModelRefusal(response.status, data);
+        if (error) throw new ModelRefusal(200, data);
         const choice = choices?.[0];
         if (choice?.delta?.content) yield choice.delta.content;
         if (WHOLE_ENDINGS.includes(choice?.finish_reason)) return;

@@ -201,7 +201,7 @@ describe("in the middle of a reply", () => {
   test("the model server dies", async (t) => {
     const { reply, response } = await begin(t);
     response.destroy();
-    await assert.rejects(reply.next(), /terminated/);
+    await assert.rejects(reply.next(), /other side closed/);
   });
 
   test("the body stalls, and the client hangs up", async (t) => {
