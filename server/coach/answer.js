@@ -3,26 +3,27 @@ import { cleanText } from "@leeward/rules/text";
 import { explainFailure } from "../http/errors.js";
 import { readCoachState, remainingOf } from "./allowance.js";
 import { caringReply } from "./caringReplies.js";
+import { createDeltaBatcher } from "./deltaBatcher.js";
 import { gatherModelInput } from "./modelInput.js";
 import { beginTurn, endTurn, recordExchange } from "./turns.js";
 
 /**
- * Answers one message through `say(text)`, and gives the reply's last frame. `stopper` is the
+ * Answers one message through `sendDelta(text)`, and gives the reply's last frame. `stopper` is the
  * AbortController that ends it early.
  */
-export async function answerMessage({ message, say, stopper, userId }, context) {
+export async function answerMessage({ message, sendDelta, stopper, userId }, context) {
   const crisis = findCrisisWording(message.text);
-  if (crisis) return answerCrisis({ crisis, message, say, userId }, context);
+  if (crisis) return answerCrisis({ crisis, message, sendDelta, userId }, context);
 
   const { refusal, remaining, replay, turn } = await beginTurn(context.db, userId, message);
   if (refusal) return { code: refusal, remaining, type: "error" };
   if (replay) {
-    say(replay.text);
+    sendDelta(replay.text);
     return lastFrameOf(replay, remaining);
   }
 
   const untrack = context.replies.add({ ...turn, stop: () => stopper.abort() });
-  const reply = await streamFromModel({ say, signal: stopper.signal, turn }, context);
+  const reply = await streamFromModel({ sendDelta, signal: stopper.signal, turn }, context);
   untrack();
   const ended = await endTurn(context.db, turn, reply).catch((error) => {
     explainFailure(error, context.log, "coach");
@@ -32,9 +33,9 @@ export async function answerMessage({ message, say, stopper, userId }, context) 
 }
 
 // Neither the cap, the model nor a failure to store it keeps the card from someone who needs it.
-async function answerCrisis({ crisis, message, say, userId }, { db, limit, log }) {
+async function answerCrisis({ crisis, message, sendDelta, userId }, { db, limit, log }) {
   const reply = caringReply(crisis);
-  say(reply.text);
+  sendDelta(reply.text);
 
   let remaining;
   try {
@@ -47,9 +48,10 @@ async function answerCrisis({ crisis, message, say, userId }, { db, limit, log }
   return lastFrameOf(reply, remaining);
 }
 
-async function streamFromModel({ say, signal, turn }, { db, limit, log, model }) {
+async function streamFromModel({ sendDelta, signal, turn }, { db, limit, log, model }) {
   const reply = { crisis: null, interrupted: true, text: "" };
   if (!model) return reply;
+  const batcher = createDeltaBatcher(sendDelta);
 
   try {
     if (turn.isResend) await limit("uncountedRepliesByUser", turn.userId);
@@ -58,17 +60,18 @@ async function streamFromModel({ say, signal, turn }, { db, limit, log, model })
       signal.throwIfAborted();
       reply.crisis ??= crisis;
       reply.text += text;
-      if (text) say(text);
+      batcher.appendText(text);
     }
     reply.interrupted = false;
   } catch (error) {
     if (!signal.aborted) log.warn({ error }, "The model did not finish a reply");
   }
+  batcher.flushText();
 
   reply.text = cleanText(reply.text);
   if (reply.text || !reply.crisis) return reply;
   const caring = caringReply(reply.crisis);
-  say(caring.text);
+  sendDelta(caring.text);
   return caring;
 }
 

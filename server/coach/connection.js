@@ -77,7 +77,7 @@ export class CoachConnection {
       const { userId } = await admit(db, this.#token, "subscriber");
       const request = {
         message,
-        say: (text) => this.#send({ text, type: "delta" }),
+        sendDelta: (text) => this.#send({ text, type: "delta" }),
         stopper,
         userId,
       };
